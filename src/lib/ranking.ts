@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+/** A species key or a dataset key with its record count. */
+export const facetCountSchema = z.object({ key: z.string(), count: z.number() });
+export type FacetCount = z.infer<typeof facetCountSchema>;
+
+/** Both lists are sorted by count descending. Ties are in GBIF's key order, not yet by name. */
+export const areaRankingSchema = z.object({
+  totalRecordCount: z.number(),
+  species: z.array(facetCountSchema),
+  datasets: z.array(facetCountSchema),
+});
+export type AreaRanking = z.infer<typeof areaRankingSchema>;
+
+export const MAX_RANKED_SPECIES_COUNT = 100;
+export const MAX_RANKED_DATASET_COUNT = 50;
