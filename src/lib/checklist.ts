@@ -1,0 +1,11 @@
+/** One species of an exported list. Its rank is its position in the list. */
+export interface ChecklistRow {
+  commonName: string | null;
+  scientificName: string;
+  family: string | null;
+  /** An IUCN code, such as VU. */
+  redListCategory: string | null;
+  count: number;
+  sourceUrl: string;
+  photo: { dataUri: string; credit: string } | null;
+}
