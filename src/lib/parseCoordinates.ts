@@ -98,11 +98,15 @@ function parseAngle(text: string): Angle | null {
   };
 }
 
-/** Returns [latitude, longitude], or null when letters and signs do not determine them. */
+/** "-42 N" contradicts itself, and "-42 S" can be a repetition or a double negation. */
+function hasSignAndHemisphere(angle: Angle | null): boolean {
+  return Boolean(angle?.hasMinusSign && angle.hemisphere);
+}
+
+/** Returns [latitude, longitude], or null when the hemisphere letters do not determine them. */
 function orderAngles(first: Angle, second: Angle): [Angle, Angle] | null {
   const hemispheres = first.hemisphere + second.hemisphere;
   if (hemispheres === '') return [first, second];
-  if (first.hasMinusSign || second.hasMinusSign) return null;
   if (/^[NS][EW]$/.test(hemispheres)) return [first, second];
   return /^[EW][NS]$/.test(hemispheres) ? [second, first] : null;
 }
@@ -150,8 +154,10 @@ export function parseCoordinates(text: string): ParseResult {
     const hasOnlyNumbers = /^[+-]?\d[\d .,;+-]*$/.test(normalizedText);
     return { error: hasOnlyNumbers ? 'ambiguous' : 'unrecognized' };
   }
-  if (!second)
+  if (angles.some(hasSignAndHemisphere)) return { error: 'ambiguous' };
+  if (!second) {
     return { error: /[EW]/.test(first.hemisphere) ? 'unrecognized' : 'missingLongitude' };
+  }
 
   const orderedAngles = angles.length === 2 ? orderAngles(first, second) : null;
   return orderedAngles ? convertAngles(...orderedAngles) : { error: 'ambiguous' };

@@ -17,14 +17,14 @@ const AUTHOR_PARTICLE =
 
 /** Ranks above genus are upright by convention. These are the ones that the name itself reveals. */
 const HIGHER_TAXON =
-  /^(Animalia|Plantae|Fungi|Bacteria|Chromista|Protozoa|Archaea|Viruses|.+(aceae|idae|inae|iformes|mycota|mycetes))$/;
+  /^(Animalia|Plantae|Fungi|Bacteria|Chromista|Protozoa|Archaea|Viruses|.+(ceae|ales|idae|inae|iformes|mycota|mycetes|phyta|zoa))$/;
 
 function isEpithet(word: string): boolean {
   return EPITHET.test(word) && !AUTHOR_PARTICLE.test(word) && !RANK_MARKER.test(word);
 }
 
 function isItalicWord(word: string, nextWord: string, expectedWord: ExpectedWord): boolean {
-  const isGenus = GENUS.test(word) && !HIGHER_TAXON.test(word);
+  const isGenus = GENUS.test(word) && (isEpithet(nextWord) || !HIGHER_TAXON.test(word));
   switch (expectedWord) {
     case 'genus':
       return isGenus;

@@ -20,9 +20,19 @@ function extractWords(text: string): string[] {
     .split(/\s+/);
 }
 
+/**
+ * A match lies inside one word or starts with one: "weisstanne" matches "Weiß-Tanne", but "owl"
+ * does not match "Yellow Loosestrife".
+ */
+function containsWord(candidateWords: string[], searchWord: string): boolean {
+  return candidateWords.some(
+    (word, index) =>
+      word.includes(searchWord) || candidateWords.slice(index).join('').startsWith(searchWord),
+  );
+}
+
 /** Returns whether `candidate` contains every word of `searchText`. Blank text matches anything. */
 export function matchesSearchText(candidate: string, searchText: string): boolean {
-  // Joined, so that "weisstanne" matches "Weiß-Tanne".
-  const candidateText = extractWords(candidate).join('');
-  return extractWords(searchText).every((word) => candidateText.includes(word));
+  const candidateWords = extractWords(candidate);
+  return extractWords(searchText).every((word) => containsWord(candidateWords, word));
 }
