@@ -1,7 +1,9 @@
+const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const i18next = require('eslint-plugin-i18next');
-const { defineConfig } = require('eslint/config');
 const globals = require('globals');
+
+const hermesConfig = require('./eslint.hermes');
 
 /** Directories of src/, highest layer first. A layer imports only from itself and later layers. */
 const LAYERS = [
@@ -24,6 +26,7 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 module.exports = defineConfig([
   { ignores: ['dist', 'dist-web', 'android', 'ios', '**/.expo', 'screenshots'] },
   expoConfig,
+  hermesConfig,
   {
     settings: { 'import/resolver': { typescript: true } },
     rules: {
