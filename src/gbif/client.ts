@@ -41,7 +41,10 @@ interface GbifClientConfig {
   headers: Record<string, string>;
 }
 
-function buildUrl(baseUrl: string, { path, parameters = {} }: GbifRequest): string {
+export function buildUrl(
+  baseUrl: string,
+  { path, parameters = {} }: Omit<GbifRequest, 'queueName'>,
+): string {
   const entries = Object.entries(parameters).flatMap(([name, values = []]) =>
     [values].flat().map((value): [string, string] => [name, String(value)]),
   );
