@@ -79,3 +79,14 @@ export function convertRegionToCamera(region: MapRegion, mapWidth: number): MapC
     zoom: round(zoom, 2),
   };
 }
+
+/** Returns whether two regions differ by less than 1% of their spans: a few points on screen. */
+export function isSameRegion(first: MapRegion, second: MapRegion): boolean {
+  const differences = [
+    (first.latitude - second.latitude) / first.latitudeDelta,
+    (first.longitude - second.longitude) / first.longitudeDelta,
+    1 - second.latitudeDelta / first.latitudeDelta,
+    1 - second.longitudeDelta / first.longitudeDelta,
+  ];
+  return differences.every((difference) => Math.abs(difference) < 0.01);
+}

@@ -14,7 +14,6 @@ export type MarkerIcon =
 export const MARKER_SIZE_POINTS = 44;
 
 export interface MapMarker {
-  /** A marker keeps its icon and coordinates for as long as it keeps its id. */
   id: string;
   coordinates: Coordinates;
   icon: MarkerIcon;

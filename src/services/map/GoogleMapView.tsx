@@ -4,9 +4,11 @@ import MapView, { Circle, Marker, PROVIDER_GOOGLE, UrlTile } from 'react-native-
 
 import { DARK_MAP_STYLE, LIGHT_MAP_STYLE } from './googleMapStyles';
 import { MARKER_IMAGES } from './markerImages';
+import { useInsertionOrder } from './useInsertionOrder';
 
 import { MAX_ZOOM, MIN_ZOOM } from '~/lib/map/camera';
-import type { MapViewProps } from '~/services/mapView';
+import type { MapMarker } from '~/lib/map/markers';
+import type { MapCircle, MapTileOverlay, MapViewProps } from '~/services/mapView';
 
 const CAMERA_ANIMATION_MS = 300;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
@@ -14,6 +16,45 @@ const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const TILE_SIZE_PIXELS = 512;
 /** iOS loads `image` into a subview, which a marker that tracks no view changes never redraws. */
 const MARKER_IMAGE_PROP = Platform.OS === 'ios' ? 'icon' : 'image';
+
+function renderTileOverlay({ urlTemplate, opacity, maxZoom }: MapTileOverlay) {
+  // maximumNativeZ is not set: iOS ignores it on a Google map, and Android's tile scaling
+  // dereferences a null bitmap for the empty body that GBIF sends for an empty tile.
+  return (
+    <UrlTile
+      // iOS never attaches the layer of a changed urlTemplate.
+      key={urlTemplate}
+      urlTemplate={urlTemplate}
+      opacity={opacity}
+      maximumZ={maxZoom}
+      tileSize={TILE_SIZE_PIXELS}
+      zIndex={0}
+    />
+  );
+}
+
+function renderCircle({ radiusMeters, ...circle }: MapCircle) {
+  return <Circle key="circle" {...circle} radius={radiusMeters} strokeWidth={2} zIndex={1} />;
+}
+
+function renderMarker(marker: MapMarker, onPress: MapViewProps['onMarkerPress']) {
+  return (
+    <Marker
+      key={marker.id}
+      identifier={marker.id}
+      testID={`map-marker-${marker.id}`}
+      accessibilityLabel={marker.accessibilityLabel}
+      coordinate={marker.coordinates}
+      {...{ [MARKER_IMAGE_PROP]: MARKER_IMAGES[marker.icon] }}
+      anchor={CENTER_ANCHOR}
+      opacity={marker.opacity}
+      zIndex={marker.zIndex}
+      tracksViewChanges={false}
+      stopPropagation
+      onPress={() => onPress?.(marker.id)}
+    />
+  );
+}
 
 export function GoogleMapView({
   camera,
@@ -32,6 +73,11 @@ export function GoogleMapView({
   const mapRef = useRef<MapView>(null);
   const [initialCamera] = useState({ ...camera, heading: 0, pitch: 0 });
   const [isReady, setIsReady] = useState(false);
+  const children = useInsertionOrder([
+    ...(tileOverlay ? [renderTileOverlay(tileOverlay)] : []),
+    ...(circle ? [renderCircle(circle)] : []),
+    ...markers.map((marker) => renderMarker(marker, onMarkerPress)),
+  ]);
 
   // Also runs for the first camera, which Android positions before the padding is applied.
   useEffect(() => {
@@ -75,45 +121,7 @@ export function GoogleMapView({
       }}
       onLongPress={({ nativeEvent }) => onLongPress?.(nativeEvent.coordinate)}
     >
-      {tileOverlay && (
-        // maximumNativeZ is not set: iOS ignores it on a Google map, and Android's tile scaling
-        // throws a NullPointerException on the empty body that GBIF sends for an empty tile.
-        <UrlTile
-          // iOS never attaches the layer of a changed urlTemplate.
-          key={tileOverlay.urlTemplate}
-          urlTemplate={tileOverlay.urlTemplate}
-          opacity={tileOverlay.opacity}
-          maximumZ={tileOverlay.maxZoom}
-          tileSize={TILE_SIZE_PIXELS}
-          zIndex={0}
-        />
-      )}
-      {circle && (
-        <Circle
-          center={circle.center}
-          radius={circle.radiusMeters}
-          strokeColor={circle.strokeColor}
-          fillColor={circle.fillColor}
-          strokeWidth={2}
-          zIndex={1}
-        />
-      )}
-      {markers.map((marker) => (
-        <Marker
-          key={marker.id}
-          identifier={marker.id}
-          testID={`map-marker-${marker.id}`}
-          accessibilityLabel={marker.accessibilityLabel}
-          coordinate={marker.coordinates}
-          {...{ [MARKER_IMAGE_PROP]: MARKER_IMAGES[marker.icon] }}
-          anchor={CENTER_ANCHOR}
-          opacity={marker.opacity}
-          zIndex={marker.zIndex}
-          tracksViewChanges={false}
-          stopPropagation
-          onPress={() => onMarkerPress?.(marker.id)}
-        />
-      ))}
+      {children}
     </MapView>
   );
 }
