@@ -1,5 +1,5 @@
 import { chunk, orderBy, range } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildOccurrence, type FakeOccurrence } from '../../fakeGbif';
 import { interpretEventDate } from '../../fakeGbif/eventDate';
