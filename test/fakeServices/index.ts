@@ -6,7 +6,8 @@ import { createFakeLocationService } from './location';
 import { createFakeNetworkService, restrictFetchToOnline } from './network';
 import { createFakeSystemActions } from './systemActions';
 
-import type { DeviceLocale, Services } from '~/services/types';
+import type { DeviceLocale } from '~/lib/settings';
+import type { Services } from '~/services/types';
 
 export * from './fileStorage';
 export * from './keyValueStorage';
