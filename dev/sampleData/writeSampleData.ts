@@ -1,7 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { findKey, range } from 'es-toolkit';
+import { findKey, omit, range } from 'es-toolkit';
 import { unparse as formatCsv } from 'papaparse';
 
 import { KINGDOM_KEYS, LICENSE_URLS } from '../../test/fakeGbif/constants';
@@ -50,7 +50,7 @@ function createOccurrenceRow(occurrence: FakeOccurrence, species: Partial<FakeSp
 }
 
 function writeJson(filePath: string, value: unknown): void {
-  writeFileSync(filePath, JSON.stringify(value, null, 2));
+  writeFileSync(filePath, `${JSON.stringify(value, null, 2)}\n`);
 }
 
 function writePhotos(photoDirectory: string): void {
@@ -80,7 +80,10 @@ export function writeSampleData(outputDirectory: string): void {
   );
   writePhotos(path.join(outputDirectory, 'photos'));
   writeFileSync(path.join(outputDirectory, 'occurrences.csv'), formatCsv(rows));
-  writeJson(path.join(outputDirectory, 'species.json'), species);
+  writeJson(
+    path.join(outputDirectory, 'species.json'),
+    species.map((item) => omit(item, ['higherTaxonKeys', 'iucnRedListCategory'])),
+  );
   writeJson(path.join(outputDirectory, 'datasets.json'), datasets);
   writeJson(path.join(outputDirectory, 'default-location.json'), defaultLocation);
 }
