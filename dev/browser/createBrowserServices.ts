@@ -13,7 +13,6 @@ import type { PreviewParameters, Scenario } from './previewParameters';
 import { clearStorageOfOtherData, openBrowserFileStorage } from './storage';
 import { createBrowserSystemActions } from './systemActions';
 
-
 const INACCURATE_FIX_METERS = 3_000;
 
 const FAULT_BY_SCENARIO: Partial<Record<Scenario, Fault>> = {

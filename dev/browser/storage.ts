@@ -3,7 +3,6 @@ import type { FileStorage } from '~/services/types';
 
 import { createFakeFileStorage, type FileContent } from '../../test/fakeServices/fileStorage';
 
-
 const fileStore = createStore('nearwild-files', 'files');
 
 /** Cached results and saved areas of one data source would be wrong in another. */

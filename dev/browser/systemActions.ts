@@ -3,7 +3,6 @@ import type { SharedFile } from '~/services/types';
 
 import type { FakeLocationService } from '../../test/fakeServices/location';
 
-
 const MEASUREMENT_SYSTEM_BY_REGION: Partial<Record<string, 'us' | 'uk'>> = { US: 'us', GB: 'uk' };
 
 function getDeviceLocale(): DeviceLocale {

@@ -4,7 +4,6 @@ import { convertToRadians, type Coordinates } from '~/lib/coordinates';
 import type { Random } from './random';
 import type { Habitat } from './species';
 
-
 /** A cluster of records, such as a park or a stretch of river. */
 export interface Site {
   center: Coordinates;
