@@ -8,12 +8,11 @@ import {
   MAX_RANKED_DATASET_COUNT,
   MAX_RANKED_SPECIES_COUNT,
   type AreaRanking,
-  type FacetCount,
+  type DatasetContribution,
 } from '~/lib/ranking';
 import type { SearchQuery } from '~/lib/searchQuery';
 import type { SpeciesStatistics } from '~/lib/species';
 
-const MAX_DATASET_SPECIES_COUNT = 10;
 const MONTHS = range(1, 13);
 
 export async function fetchAreaRanking(
@@ -30,20 +29,20 @@ export async function fetchAreaRanking(
   return { totalRecordCount, species: getCounts('speciesKey'), datasets: getCounts('datasetKey') };
 }
 
-/** Returns the species of which a dataset contributes the most records to the area. */
-export async function fetchDatasetSpecies(
+/** Returns a dataset's record count in the area, and the species that it contributes most. */
+export async function fetchDatasetContribution(
   client: GbifClient,
   query: SearchQuery,
   datasetKey: string,
   options: RequestOptions,
-): Promise<FacetCount[]> {
-  const { getCounts } = await fetchFacets(
+): Promise<DatasetContribution> {
+  const { totalRecordCount, getCounts } = await fetchFacets(
     client,
     { ...buildAreaParameters(query), datasetKey },
-    { speciesKey: MAX_DATASET_SPECIES_COUNT },
+    { speciesKey: MAX_RANKED_SPECIES_COUNT },
     options,
   );
-  return getCounts('speciesKey');
+  return { totalRecordCount, species: getCounts('speciesKey') };
 }
 
 /** recordCount respects every filter. monthCounts ignores filters.months to cover a whole year. */

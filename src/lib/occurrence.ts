@@ -41,3 +41,9 @@ export type OccurrenceRecord = z.infer<typeof occurrenceRecordSchema>;
 export function getPhotoId(photo: Photo): string {
   return `${photo.occurrenceKey}-${photo.mediaHash}`;
 }
+
+/** `isNearby` is absent for a record's own photo, and where the photo's position is unknown. */
+export interface LabelledPhoto {
+  photo: Photo;
+  isNearby?: boolean;
+}

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** A species key or a dataset key with its record count. */
-export const facetCountSchema = z.object({ key: z.string(), count: z.number() });
+const facetCountSchema = z.object({ key: z.string(), count: z.number() });
 export type FacetCount = z.infer<typeof facetCountSchema>;
 
 /** Both lists are sorted by count descending. Ties are in GBIF's key order, not yet by name. */
@@ -11,6 +11,10 @@ export const areaRankingSchema = z.object({
   datasets: z.array(facetCountSchema),
 });
 export type AreaRanking = z.infer<typeof areaRankingSchema>;
+
+/** One dataset's share of an area. */
+export const datasetContributionSchema = areaRankingSchema.omit({ datasets: true });
+export type DatasetContribution = z.infer<typeof datasetContributionSchema>;
 
 export const MAX_RANKED_SPECIES_COUNT = 100;
 export const MAX_RANKED_DATASET_COUNT = 50;

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { MapViewProps } from './mapView';
 
 import type { Coordinates } from '~/lib/coordinates';
+import type { DeviceLocale } from '~/lib/settings';
 
 export type LocationPermission = 'undetermined' | 'granted' | 'denied';
 
@@ -48,12 +49,6 @@ export interface FileStorage {
   remove(path: string): Promise<void>;
   /** Returns a URI that expo-image can load. */
   getUri(path: string): string;
-}
-
-export interface DeviceLocale {
-  /** BCP 47 tags in the user's order of preference. */
-  languageTags: string[];
-  measurementSystem: 'metric' | 'us' | 'uk' | null;
 }
 
 export interface SharedFile {

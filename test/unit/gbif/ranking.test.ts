@@ -4,7 +4,7 @@ import { buildOccurrence, buildOccurrences } from '../../fakeGbif';
 
 import { buildFilteredQuery, createTestClient, OPTIONS, QUERY, SPARROW_KEY } from './support';
 
-import { fetchAreaRanking, fetchDatasetSpecies, fetchSpeciesStatistics } from '~/gbif/ranking';
+import { fetchAreaRanking, fetchDatasetContribution, fetchSpeciesStatistics } from '~/gbif/ranking';
 import { BACKBONE_CHECKLIST_KEY, getTaxonKeys } from '~/gbif/searchParameters';
 import type { SearchQuery } from '~/lib/searchQuery';
 
@@ -90,13 +90,14 @@ test.each([
   expect(getTaxonKeys(group, animalGroup)).toEqual(expectedKeys);
 });
 
-test('fetchDatasetSpecies counts only the records of that dataset', async () => {
+test('fetchDatasetContribution counts only the records of that dataset', async () => {
   const { client } = createTestClient({
     occurrences: [...buildOccurrences(2, { datasetKey: 'survey' }), ...buildOccurrences(5)],
   });
-  expect(await fetchDatasetSpecies(client, QUERY, 'survey', OPTIONS)).toEqual([
-    { key: SPARROW_KEY, count: 2 },
-  ]);
+  expect(await fetchDatasetContribution(client, QUERY, 'survey', OPTIONS)).toEqual({
+    totalRecordCount: 2,
+    species: [{ key: SPARROW_KEY, count: 2 }],
+  });
 });
 
 describe('fetchSpeciesStatistics', () => {
