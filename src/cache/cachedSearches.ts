@@ -1,0 +1,39 @@
+import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
+import { isEqual } from 'es-toolkit';
+
+import { searchQuerySchema, type SearchQuery } from '~/lib/searchQuery';
+
+export interface CachedSearch<TData> {
+  searchQuery: SearchQuery;
+  data: TData;
+  fetchedAt: number;
+}
+
+/** Lists the cached results of one area query kind, such as 'ranking'. */
+export function listCachedSearches<TData>(
+  queryClient: QueryClient,
+  kind: string,
+): CachedSearch<TData>[] {
+  return queryClient.getQueriesData<TData>({ queryKey: [kind] }).flatMap(([queryKey, data]) => {
+    const searchQuery = searchQuerySchema.safeParse(queryKey[1]).data;
+    const fetchedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt;
+    return searchQuery && data && fetchedAt ? { searchQuery, data, fetchedAt } : [];
+  });
+}
+
+/** Drops all gallery pages but the first, because a refetch requests every page again in sequence. */
+export function truncateGallery(queryClient: QueryClient, searchQuery: SearchQuery) {
+  const queryKey = ['gallery', searchQuery];
+  queryClient.setQueryData<InfiniteData<unknown>>(
+    queryKey,
+    (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
+    { updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt },
+  );
+}
+
+/** Marks the results of `searchQuery` and all failed queries stale, and refetches the visible ones. */
+export async function invalidateSearch(queryClient: QueryClient, searchQuery: SearchQuery) {
+  const predicate = ({ queryKey, state }: Query) =>
+    isEqual(queryKey[1], searchQuery) || queryKey[0] === 'tieOrder' || state.status === 'error';
+  await queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
+}
