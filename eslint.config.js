@@ -10,7 +10,7 @@ const LAYERS = [
   ['screens'],
   ['components'],
   ['hooks'],
-  ['stores', 'savedAreas'],
+  ['stores', 'savedAreas', 'checklist'],
   ['cache'],
   ['gbif'],
   ['lib'],
