@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { ButtonProps } from '~/components/ui/Button';
+import { StateMessage } from '~/components/ui/StateMessage';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
+import { useSavedAreas } from '~/hooks/useAppRuntime';
+import type { AreaResult } from '~/hooks/useAreaResult';
+import { useRefresh } from '~/hooks/useRefresh';
+
+/** The error or offline state of a tab that has nothing saved to show. */
+export function AreaFailure({ result: { loadState, failure } }: { result: AreaResult<unknown> }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasSavedAreas = useSavedAreas(({ areas }) => areas.length > 0);
+  const { isRefreshing, refresh } = useRefresh();
+  const retry: ButtonProps = { label: t('common.retry'), onPress: refresh, isBusy: isRefreshing };
+
+  function getMessageProps() {
+    if (loadState === 'offline') {
+      const openSavedAreas = {
+        label: t('savedAreas.title'),
+        onPress: () => navigation.navigate('SavedAreas'),
+      };
+      return {
+        icon: 'cloud-offline-outline' as const,
+        title: t('state.offlineTitle'),
+        message: t('state.offlineMessage'),
+        actions: hasSavedAreas ? [retry, openSavedAreas] : [retry],
+      };
+    }
+    const message = t(`failure.${failure ?? 'unexpected'}`);
+    if (failure?.startsWith('location')) {
+      const choosePlace = {
+        label: t('permission.choosePlace'),
+        onPress: () => navigation.navigate('PlacePicker'),
+      };
+      const title = t('state.locationErrorTitle');
+      return { icon: 'navigate-outline' as const, title, message, actions: [retry, choosePlace] };
+    }
+    const title = t('state.errorTitle');
+    return { icon: 'hourglass-outline' as const, title, message, actions: [retry] };
+  }
+
+  const messageProps = getMessageProps();
+  useAnnouncement(`${messageProps.title}. ${messageProps.message}`);
+  return <StateMessage {...messageProps} />;
+}

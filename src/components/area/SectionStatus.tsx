@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '~/components/ui/Banner';
+import type { Section } from '~/hooks/useSection';
+
+interface SectionStatusProps {
+  section: Section<unknown>;
+  /** Names what needs a connection, for the offline state. */
+  offlineMessage: string;
+  skeleton: ReactNode;
+}
+
+/** The loading, error or offline state of a detail screen's section that has no data. */
+export function SectionStatus({ section, offlineMessage, skeleton }: SectionStatusProps) {
+  const { t } = useTranslation();
+  const { failure, retry } = section;
+  if (!failure) return skeleton;
+  return (
+    <Banner
+      tone="muted"
+      icon={failure === 'network' ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      message={failure === 'network' ? offlineMessage : t(`failure.${failure}`)}
+      action={{ label: t('common.retry'), onPress: retry }}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '~/components/ui/AppText';
+import { Button } from '~/components/ui/Button';
+import { Sheet } from '~/components/ui/Sheet';
+import { SheetAction } from '~/components/ui/SheetAction';
+import { useSavedAreas, useSettings, useToast } from '~/hooks/useAppRuntime';
+import type { SavedArea } from '~/lib/savedArea';
+
+export function SavedAreaSheet({ area, onClose }: { area: SavedArea; onClose: () => void }) {
+  const { id, name, searchQuery } = area;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { download, startDownload, deleteArea } = useSavedAreas((state) => state);
+  const updateSettings = useSettings((state) => state.updateSettings);
+  const showToast = useToast((state) => state.showToast);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const isDownloading = download?.failure === null;
+  // An update writes this area's files when it ends, which would undo a rename or a deletion.
+  const isUpdating = isDownloading && download.request.id === id;
+
+  function openArea() {
+    const { searchCenter, ...criteria } = searchQuery;
+    updateSettings({ ...criteria, manualSearchCenter: searchCenter });
+    onClose();
+    navigation.navigate('Tabs', { screen: 'Species' }, { pop: true });
+  }
+
+  function updateArea() {
+    startDownload({ id, name, searchQuery });
+    onClose();
+  }
+
+  function openRenameScreen() {
+    onClose();
+    navigation.navigate('RenameArea', { areaId: id });
+  }
+
+  function confirmDeletion() {
+    onClose();
+    deleteArea(area).then(
+      () => showToast({ message: t('savedAreas.deleted', { name }), tone: 'success' }),
+      () => showToast({ message: t('savedAreas.notDeleted', { name }), tone: 'failure' }),
+    );
+  }
+
+  return (
+    <Sheet title={name} onClose={onClose}>
+      {isConfirmingDeletion ? (
+        <View className="gap-2">
+          <AppText role="alert" tone="muted" className="mb-2">
+            {t('savedAreas.deleteMessage')}
+          </AppText>
+          <Button
+            variant="destructive"
+            label={t('savedAreas.confirmDelete')}
+            onPress={confirmDeletion}
+          />
+          <Button variant="plain" label={t('common.cancel')} onPress={onClose} />
+        </View>
+      ) : (
+        <>
+          <SheetAction icon="leaf-outline" label={t('savedAreas.open')} onPress={openArea} />
+          {!isDownloading && (
+            <SheetAction
+              icon="refresh-outline"
+              label={t('savedAreas.update')}
+              onPress={updateArea}
+            />
+          )}
+          {!isUpdating && (
+            <>
+              <SheetAction
+                icon="pencil-outline"
+                label={t('savedAreas.rename')}
+                onPress={openRenameScreen}
+              />
+              <SheetAction
+                isDestructive
+                icon="trash-outline"
+                label={t('savedAreas.delete')}
+                onPress={() => setIsConfirmingDeletion(true)}
+              />
+            </>
+          )}
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,25 @@
+import { Text } from 'react-native';
+
+import { AppText, type TextVariant, type Tone } from '~/components/ui/AppText';
+import { splitScientificName } from '~/lib/scientificName';
+
+interface ScientificNameTextProps {
+  name: string;
+  variant?: TextVariant;
+  tone?: Tone;
+  numberOfLines?: number;
+}
+
+/** Sets the genus and the epithets in italics, and leaves authorship and rank markers upright. */
+export function ScientificNameText(props: ScientificNameTextProps) {
+  const { name, variant = 'body', tone = 'muted', numberOfLines } = props;
+  return (
+    <AppText variant={variant} tone={tone} numberOfLines={numberOfLines} className="shrink">
+      {splitScientificName(name).map(({ text, isItalic }, index) => (
+        <Text key={index} className={isItalic ? 'font-serif-italic' : 'font-regular text-[14px]'}>
+          {text}
+        </Text>
+      ))}
+    </AppText>
+  );
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { ScientificNameText } from './ScientificNameText';
+
+import { AppText } from '~/components/ui/AppText';
+import { Skeleton } from '~/components/ui/Skeleton';
+import type { SpeciesItem } from '~/hooks/useSpeciesItem';
+
+/** The two name lines of a species row or card. */
+export function SpeciesNames({ item }: { item: SpeciesItem }) {
+  const { t } = useTranslation();
+  const { commonName, scientificName, isLoadingCommonName, isLoadingScientificName } = item;
+  const hasFirstLine = isLoadingCommonName || commonName !== null;
+
+  return (
+    <>
+      {isLoadingCommonName && <Skeleton className="my-[5px] h-3.5 w-3/4 rounded-full" />}
+      {commonName !== null && (
+        <AppText variant="bodyStrong" numberOfLines={2} className="leading-[22px]">
+          {commonName}
+        </AppText>
+      )}
+      {isLoadingScientificName && <Skeleton className="my-1.5 h-3 w-1/2 rounded-full" />}
+      {scientificName !== null && (
+        <ScientificNameText
+          name={scientificName}
+          tone={hasFirstLine ? 'muted' : 'ink'}
+          numberOfLines={2}
+        />
+      )}
+      {!hasFirstLine && !isLoadingScientificName && scientificName === null && (
+        <AppText tone="muted">{t('species.nameUnavailable')}</AppText>
+      )}
+    </>
+  );
+}

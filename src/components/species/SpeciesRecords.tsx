@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+
+import { MonthChart, MonthChartSkeleton } from './MonthChart';
+
+import { SectionStatus } from '~/components/area/SectionStatus';
+import { RecordRow, RecordRowSkeleton } from '~/components/record/RecordRow';
+import { Banner } from '~/components/ui/Banner';
+import { SectionCaption } from '~/components/ui/SectionCaption';
+import { SkeletonList } from '~/components/ui/SkeletonList';
+import { useFormatters } from '~/hooks/useFormatters';
+import { useSearchDescription } from '~/hooks/useSearchDescription';
+import type { SpeciesDetail } from '~/hooks/useSpeciesDetail';
+import { countActiveFilters, type SearchQuery } from '~/lib/searchQuery';
+
+interface SpeciesRecordsProps {
+  detail: SpeciesDetail;
+  searchQuery: SearchQuery;
+  /** The count of the row that was opened, shown until the statistics have loaded. */
+  knownCount: number | null;
+}
+
+/** A species' count in the area, its records by month and its latest records. */
+export function SpeciesRecords({ detail, searchQuery, knownCount }: SpeciesRecordsProps) {
+  const { statistics, latestRecords } = detail;
+  const { t } = useTranslation();
+  const describeSearch = useSearchDescription();
+  const radius = useFormatters().formatRadius(searchQuery.radiusMeters);
+  const count = statistics.data?.recordCount ?? knownCount;
+  const monthCounts = statistics.data?.monthCounts;
+
+  return (
+    <>
+      <SectionCaption
+        title={
+          count === null
+            ? t('common.withinRadius', { radius })
+            : t('common.recordsWithinRadius', { count, radius })
+        }
+      />
+      {count === 0 && (
+        <Banner tone="muted" icon="search-outline" message={t('species.noRecords')} />
+      )}
+      {countActiveFilters(searchQuery.filters) > 0 && (
+        <Banner tone="accent" icon="options-outline" message={describeSearch(searchQuery)} />
+      )}
+      {monthCounts?.some(Boolean) && <MonthChart monthCounts={monthCounts} />}
+      {!monthCounts && (
+        <SectionStatus
+          section={statistics}
+          offlineMessage={t('species.chartOffline')}
+          skeleton={<MonthChartSkeleton />}
+        />
+      )}
+      {count !== 0 && (
+        <>
+          <SectionCaption title={t('species.latestRecords')} />
+          {latestRecords.data?.map((record) => (
+            <RecordRow key={record.key} record={record} variant="date" />
+          )) ?? (
+            <SectionStatus
+              section={latestRecords}
+              offlineMessage={t('species.recordsOffline')}
+              skeleton={
+                <SkeletonList rowCount={4}>
+                  <RecordRowSkeleton />
+                </SkeletonList>
+              }
+            />
+          )}
+        </>
+      )}
+    </>
+  );
+}

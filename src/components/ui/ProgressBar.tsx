@@ -1,0 +1,18 @@
+import { View } from 'react-native';
+
+export function ProgressBar({ label, fraction }: { label: string; fraction: number }) {
+  const percent = Math.round(fraction * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className="h-2 overflow-hidden rounded-full bg-accent-soft"
+    >
+      <View className="h-2 rounded-full bg-accent" style={{ width: `${percent}%` }} />
+    </View>
+  );
+}

@@ -1,0 +1,7 @@
+import { clsx } from 'clsx';
+import { View, type ViewProps } from 'react-native';
+
+/** A block that holds the geometry of content that is loading. */
+export function Skeleton({ className, style }: Pick<ViewProps, 'className' | 'style'>) {
+  return <View testID="skeleton" className={clsx('bg-fill', className)} style={style} />;
+}

@@ -1,0 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Has the screen reader speak `message` when it changes on the focused screen. */
+export function useAnnouncement(message: string | null) {
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (message && isFocused) AccessibilityInfo.announceForAccessibility(message);
+  }, [message, isFocused]);
+}

@@ -1,0 +1,61 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useDebounce } from 'use-debounce';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useLocation, useSettings } from './useAppRuntime';
+
+import { buildSearchQuery } from '~/stores/currentSearch';
+
+export const DEBOUNCE_MS = 400;
+
+function useSearchCriteria() {
+  return useSettings(
+    useShallow(({ radiusMeters, group, filters }) => ({ radiusMeters, group, filters })),
+  );
+}
+
+/** Returns the search that the header shows, or null without a position. */
+export function useSearchQuery() {
+  const criteria = useSearchCriteria();
+  const manualSearchCenter = useSettings((state) => state.manualSearchCenter);
+  const position = useLocation(
+    useShallow(({ permission, fix, lastPosition }) => ({ permission, fix, lastPosition })),
+  );
+  return useMemo(
+    () => buildSearchQuery({ ...criteria, manualSearchCenter }, position),
+    [criteria, manualSearchCenter, position],
+  );
+}
+
+/** True while the permission screen replaces the data tabs. */
+export function useNeedsLocationPermission(): boolean {
+  const hasManualCenter = useSettings((state) => state.manualSearchCenter !== null);
+  const isGranted = useLocation((state) => state.permission === 'granted');
+  return !hasManualCenter && !isGranted;
+}
+
+/**
+ * Returns the current search and whether this screen may send it. `searchQuery` changes at once, so
+ * the old request is cancelled and its results leave the screen; only `canFetch` is debounced.
+ */
+export function useCurrentSearch() {
+  const searchQuery = useSearchQuery();
+  const criteria = useSearchCriteria();
+  const [debouncedCriteria] = useDebounce(criteria, DEBOUNCE_MS);
+  const isFocused = useIsFocused();
+  const hasManualCenter = useSettings((state) => state.manualSearchCenter !== null);
+  const hasFix = useLocation((state) => state.fix !== null);
+  const failure = useLocation((state) => state.failure);
+  const locationFailure = hasManualCenter ? null : failure;
+  const hasCurrentCenter = hasManualCenter || hasFix;
+
+  return {
+    searchQuery,
+    locationFailure,
+    isAwaitingFix: !hasCurrentCenter && locationFailure === null,
+    canFetch: isFocused && hasCurrentCenter && criteria === debouncedCriteria,
+  };
+}
+
+export type CurrentSearch = ReturnType<typeof useCurrentSearch>;

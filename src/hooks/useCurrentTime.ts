@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react';
+
+const UPDATE_INTERVAL_MS = 60_000;
+
+/** Returns epoch milliseconds, updated once a minute. */
+export function useCurrentTime(): number {
+  const [currentTime, setCurrentTime] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setCurrentTime(Date.now()), UPDATE_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+  return currentTime;
+}

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { PixelRatio } from 'react-native';
+
+import { useAppRuntime, useIsOnline, useSavedAreas } from './useAppRuntime';
+
+import { buildImageUrl, type ImageSize } from '~/gbif/images';
+import { getPhotoId, type Photo } from '~/lib/occurrence';
+
+export interface PhotoLayout {
+  /** In points. */
+  width: number;
+  height: number;
+  fit?: ImageSize['fit'];
+}
+
+/**
+ * Returns the image source of a photo at its displayed size: GBIF's image service, else the copy in
+ * a saved area. `source` is undefined once every candidate has failed.
+ */
+export function usePhotoSource(photo: Photo | null | undefined, layout: PhotoLayout) {
+  const { services, savedAreaFiles } = useAppRuntime();
+  const isOnline = useIsOnline();
+  const photoId = photo && getPhotoId(photo);
+  const savedAreaId = useSavedAreas(
+    ({ areas }) => photoId && areas.find((area) => photoId in area.imageByteCounts)?.id,
+  );
+  // Failures belong to one photo and network status: a recycled cell and a reconnect start anew.
+  const attemptKey = `${photoId}-${isOnline}`;
+  const [failures, setFailures] = useState({ attemptKey, count: 0 });
+  const failureCount = failures.attemptKey === attemptKey ? failures.count : 0;
+
+  const remoteSource = photo && {
+    uri: buildImageUrl(services.gbifBaseUrl, photo, {
+      widthPixels: PixelRatio.getPixelSizeForLayoutSize(layout.width),
+      heightPixels: PixelRatio.getPixelSizeForLayoutSize(layout.height),
+      fit: layout.fit ?? 'crop',
+    }),
+    headers: services.requestHeaders.image,
+  };
+  const savedSource =
+    photoId && savedAreaId ? { uri: savedAreaFiles.getImageUri(savedAreaId, photoId) } : undefined;
+  const candidates = isOnline ? [remoteSource, savedSource] : [savedSource, remoteSource];
+
+  return {
+    source: candidates.flatMap((candidate) => candidate ?? [])[failureCount],
+    savedSource,
+    handleError: () => setFailures({ attemptKey, count: failureCount + 1 }),
+  };
+}

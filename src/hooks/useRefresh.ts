@@ -1,0 +1,31 @@
+import { useState } from 'react';
+
+import { useAppRuntime } from './useAppRuntime';
+
+import { invalidateSearch, truncateGallery } from '~/cache/cachedSearches';
+import { buildSearchQuery } from '~/stores/currentSearch';
+
+/**
+ * Reloads the current search, bypassing the cache. A new fix is requested first when `relocates` is
+ * set, and when there is no valid fix.
+ */
+export function useRefresh({ relocates = false } = {}) {
+  const { queryClient, settingsStore, locationStore, networkStore } = useAppRuntime();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refresh() {
+    setIsRefreshing(true);
+    const { fix, failure, locate } = locationStore.getState();
+    const usesDevicePosition = settingsStore.getState().manualSearchCenter === null;
+    if (usesDevicePosition && (relocates || !fix || failure)) await locate();
+
+    const searchQuery = buildSearchQuery(settingsStore.getState(), locationStore.getState());
+    if (searchQuery) {
+      if (networkStore.getState().isOnline) truncateGallery(queryClient, searchQuery);
+      await invalidateSearch(queryClient, searchQuery);
+    }
+    setIsRefreshing(false);
+  }
+
+  return { isRefreshing, refresh: () => void refresh() };
+}

@@ -1,0 +1,69 @@
+import { uniqBy } from 'es-toolkit';
+import { useState } from 'react';
+import { useDebounce } from 'use-debounce';
+
+import { useAppRuntime, useIsOnline, useSavedAreas, useSettings } from './useAppRuntime';
+import { useAreaRanking } from './useAreaRanking';
+import { DEBOUNCE_MS, useCurrentSearch } from './useCurrentSearch';
+import { useSection } from './useSection';
+
+import { buildSpeciesSearchQuery } from '~/cache/areaQueries';
+import { listKnownSpecies } from '~/cache/cachedSpecies';
+import { matchesSearchText, normalizeSearchText } from '~/lib/textSearch';
+
+const MIN_SEARCH_TEXT_LENGTH = 2;
+
+/** Searches GBIF by name, and at once the names on the phone, which are all there is offline. */
+export function useSpeciesSearch(inputText: string) {
+  const { gbifClient, queryClient } = useAppRuntime();
+  const savedAreas = useSavedAreas((state) => state.areas);
+  const nameLanguage = useSettings((state) => state.nameLanguage);
+  const isOnline = useIsOnline();
+  const { searchQuery, canFetch } = useCurrentSearch();
+  const { snapshot, failure: areaFailure } = useAreaRanking();
+  const [knownSpecies] = useState(() => listKnownSpecies(queryClient, savedAreas));
+
+  const searchText = normalizeSearchText(inputText);
+  const [debouncedText] = useDebounce(searchText, DEBOUNCE_MS);
+  const hasSearchText = searchText.length >= MIN_SEARCH_TEXT_LENGTH;
+  const remoteSearch = useSection(
+    buildSpeciesSearchQuery(gbifClient, searchQuery, searchText.toLowerCase()),
+    hasSearchText && canFetch && searchText === debouncedText,
+  );
+
+  const countByKey = new Map(snapshot?.data.species.map(({ key, count }) => [key, count]));
+  const localMatches = knownSpecies
+    .filter(({ canonicalName, commonNames }) =>
+      [canonicalName, ...(commonNames[nameLanguage] ?? [])].some((name) =>
+        matchesSearchText(name, searchText),
+      ),
+    )
+    .map((species) => ({ ...species, count: countByKey.get(species.speciesKey) ?? null }));
+  const matches = uniqBy(
+    [...(remoteSearch.data ?? []), ...localMatches],
+    (match) => match.speciesKey,
+  )
+    .map(({ speciesKey, count, canonicalName, commonNames }) => ({
+      speciesKey,
+      count,
+      knownNames: {
+        scientificName: canonicalName,
+        commonName: commonNames[nameLanguage]?.[0] ?? null,
+      },
+    }))
+    .sort((first, second) => (second.count ?? 0) - (first.count ?? 0));
+
+  const onlineFailure = remoteSearch.failure ?? (canFetch ? null : areaFailure);
+  const failure = isOnline ? onlineFailure : 'network';
+  return {
+    hasSearchText,
+    matches,
+    /** The search that the counts belong to. Offline, it can be a saved area's. */
+    searchQuery: remoteSearch.data ? searchQuery : (snapshot?.searchQuery ?? searchQuery),
+    failure: remoteSearch.data ? null : failure,
+    isSearching: !remoteSearch.data && !failure,
+    retry: remoteSearch.retry,
+  };
+}
+
+export type SpeciesSearch = ReturnType<typeof useSpeciesSearch>;
