@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { buildDatasetContributionQuery } from '~/cache/areaQueries';
+import { SectionStatus } from '~/components/area/SectionStatus';
+import { DatasetSummary } from '~/components/dataset/DatasetSummary';
+import { DatasetTopSpecies } from '~/components/dataset/DatasetTopSpecies';
+import { SpeciesRowSkeleton } from '~/components/species/SpeciesRow';
+import { FieldRow } from '~/components/ui/FieldRow';
+import { SectionCaption } from '~/components/ui/SectionCaption';
+import { SkeletonList } from '~/components/ui/SkeletonList';
+import { StackScreen } from '~/components/ui/StackScreen';
+import { useAppRuntime } from '~/hooks/useAppRuntime';
+import { useFormatters } from '~/hooks/useFormatters';
+import { useSection } from '~/hooks/useSection';
+import type { ScreenProps } from '~/navigation/routes';
+
+export function DatasetDetailScreen({ route }: ScreenProps<'DatasetDetail'>) {
+  const { datasetKey, searchQuery } = route.params;
+  const { t } = useTranslation();
+  const { gbifClient } = useAppRuntime();
+  const radius = useFormatters().formatRadius(searchQuery.radiusMeters);
+  const contribution = useSection(
+    buildDatasetContributionQuery(gbifClient, searchQuery, datasetKey),
+  );
+  const count = contribution.data?.totalRecordCount ?? route.params.count;
+
+  return (
+    <StackScreen title={t('record.dataset')}>
+      <ScrollView contentContainerClassName="pb-6">
+        <DatasetSummary datasetKey={datasetKey} />
+        {(count !== null || !contribution.failure) && (
+          <FieldRow
+            icon="locate-outline"
+            label={t('common.withinRadius', { radius })}
+            value={count === null ? null : t('common.recordCount', { count })}
+          />
+        )}
+        <SectionCaption title={t('datasets.topSpecies')} />
+        {contribution.data ? (
+          <DatasetTopSpecies species={contribution.data.species} searchQuery={searchQuery} />
+        ) : (
+          <SectionStatus
+            section={contribution}
+            offlineMessage={t('datasets.speciesOffline')}
+            skeleton={
+              <SkeletonList rowCount={3}>
+                <SpeciesRowSkeleton />
+              </SkeletonList>
+            }
+          />
+        )}
+      </ScrollView>
+    </StackScreen>
+  );
+}

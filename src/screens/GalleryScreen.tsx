@@ -1,0 +1,19 @@
+import { AreaContent } from '~/components/area/AreaContent';
+import { EmptyArea } from '~/components/area/EmptyArea';
+import { GalleryGrid, GalleryGridSkeleton } from '~/components/gallery/GalleryGrid';
+import { useGallery } from '~/hooks/useGallery';
+
+export function GalleryScreen() {
+  const gallery = useGallery();
+  return (
+    <AreaContent result={gallery.result} skeleton={<GalleryGridSkeleton />}>
+      {({ data, searchQuery }) =>
+        gallery.result.isEmpty ? (
+          <EmptyArea searchQuery={searchQuery} subject="photos" />
+        ) : (
+          <GalleryGrid data={data} gallery={gallery} />
+        )
+      }
+    </AreaContent>
+  );
+}

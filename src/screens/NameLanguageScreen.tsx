@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { AppText } from '~/components/ui/AppText';
+import { OptionRow } from '~/components/ui/OptionRow';
+import { SearchField } from '~/components/ui/SearchField';
+import { StackScreen } from '~/components/ui/StackScreen';
+import { useSettings } from '~/hooks/useAppRuntime';
+import { NAME_LANGUAGES } from '~/lib/nameLanguages';
+import { matchesSearchText } from '~/lib/textSearch';
+import type { ScreenProps } from '~/navigation/routes';
+
+export function NameLanguageScreen({ navigation }: ScreenProps<'NameLanguage'>) {
+  const { t } = useTranslation();
+  const nameLanguage = useSettings((state) => state.nameLanguage);
+  const updateSettings = useSettings((state) => state.updateSettings);
+  const [searchText, setSearchText] = useState('');
+  const languages = NAME_LANGUAGES.filter(({ endonym, englishName }) =>
+    matchesSearchText(`${endonym} ${englishName}`, searchText),
+  );
+
+  return (
+    <StackScreen
+      title={t('settings.nameLanguage')}
+      toolbar={
+        <SearchField
+          label={t('settings.findLanguage')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      }
+    >
+      <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+        <AppText variant="secondary" tone="muted" className="p-4">
+          {languages.length > 0 ? t('settings.nameLanguageHint') : t('settings.noLanguage')}
+        </AppText>
+        <View role="radiogroup" aria-label={t('settings.nameLanguage')}>
+          {languages.map(({ code, endonym, englishName }) => (
+            <OptionRow
+              key={code}
+              label={endonym}
+              detail={englishName === endonym ? undefined : englishName}
+              isSelected={code === nameLanguage}
+              onPress={() => {
+                updateSettings({ nameLanguage: code });
+                navigation.goBack();
+              }}
+            />
+          ))}
+        </View>
+      </ScrollView>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AreaNameForm } from '~/components/savedAreas/AreaNameForm';
+import { DownloadCard } from '~/components/savedAreas/DownloadCard';
+import { SavedAreaContents } from '~/components/savedAreas/SavedAreaContents';
+import { FieldRow } from '~/components/ui/FieldRow';
+import { StackScreen } from '~/components/ui/StackScreen';
+import { useSavedAreas } from '~/hooks/useAppRuntime';
+import { useSearchDescription } from '~/hooks/useSearchDescription';
+import { formatCoordinates } from '~/lib/coordinates';
+import type { ScreenProps } from '~/navigation/routes';
+
+export function SaveAreaScreen({ navigation, route }: ScreenProps<'SaveArea'>) {
+  const { searchQuery } = route.params;
+  const { t } = useTranslation();
+  const describeSearch = useSearchDescription();
+  const startDownload = useSavedAreas((state) => state.startDownload);
+  const isDownloading = useSavedAreas((state) => state.download?.failure === null);
+
+  function saveArea(name: string) {
+    startDownload({ id: String(Date.now()), name, searchQuery });
+    navigation.replace('SavedAreas');
+  }
+
+  return (
+    <StackScreen title={t('savedAreas.saveTitle')}>
+      <FieldRow
+        icon="location-outline"
+        label={formatCoordinates(searchQuery.searchCenter)}
+        value={describeSearch(searchQuery)}
+      />
+      <AreaNameForm
+        submitLabel={t('savedAreas.save')}
+        isDisabled={isDownloading}
+        onSubmit={saveArea}
+      >
+        {isDownloading && <DownloadCard />}
+        <View className="-mt-2">
+          <SavedAreaContents />
+        </View>
+      </AreaNameForm>
+    </StackScreen>
+  );
+}
