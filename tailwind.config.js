@@ -1,5 +1,3 @@
-const { hairlineWidth } = require('nativewind/theme');
-
 const palettes = require('./src/theme/palettes.json');
 
 /** @type {import('tailwindcss').Config} */
@@ -32,7 +30,7 @@ module.exports = {
       colors: Object.fromEntries(
         Object.keys(palettes.light).map((colorName) => [colorName, `var(--color-${colorName})`]),
       ),
-      borderWidth: { hairline: hairlineWidth() },
+      borderWidth: { hairline: '1px' },
     },
   },
 };

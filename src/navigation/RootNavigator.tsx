@@ -1,10 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './routes';
 
+import { SheetHost } from '~/components/ui/SheetHost';
 import { useNeedsLocationPermission } from '~/hooks/useCurrentSearch';
 import { DatasetDetailScreen } from '~/screens/DatasetDetailScreen';
 import { FindSpeciesScreen } from '~/screens/FindSpeciesScreen';
@@ -38,7 +38,7 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer theme={navigationTheme}>
-      <BottomSheetModalProvider>
+      <SheetHost>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {/* Revoking the permission removes these screens, which returns to the permission screen. */}
@@ -61,7 +61,7 @@ export function RootNavigator() {
           <Stack.Screen name="RenameArea" component={RenameAreaScreen} />
           <Stack.Screen name="NameLanguage" component={NameLanguageScreen} />
         </Stack.Navigator>
-      </BottomSheetModalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }

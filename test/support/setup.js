@@ -18,3 +18,17 @@ UIManager.hasViewManagerConfig = (name) => name === 'AIRGoogleMap' || hasViewMan
 // React Native's AbortSignal lacks throwIfAborted and reason; Node's would hide their use.
 const { AbortController, AbortSignal } = require('abort-controller/dist/abort-controller');
 Object.assign(globalThis, { AbortController, AbortSignal });
+
+// Jest has no layout engine. These are the list viewport and a species row at 390 x 844.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const viewport = { x: 0, y: 0, width: 390, height: 540 };
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => viewport,
+    measureFirstChildLayout: () => viewport,
+    measureItemLayout: () => ({ ...viewport, height: 80 }),
+  };
+});
+
+// The test renderer has no native view handles, and the sheet warns about a missing one.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));

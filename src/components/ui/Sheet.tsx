@@ -1,21 +1,24 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { Portal } from '@gorhom/portal';
+import { use, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, useWindowDimensions, View } from 'react-native';
+import { BackHandler, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
+import { SetSheetOpenContext } from './SheetHost';
 
 import { useContentWidth } from '~/hooks/useContentWidth';
 import { useTheme } from '~/theme/theme';
 
 /** Leaves a strip of the backdrop above a tall sheet, to tap for closing it. */
 const TOP_GAP = 32;
+const FADE_OUT_MS = 160;
 
 function SheetBackdrop(props: BottomSheetBackdropProps) {
   const { t } = useTranslation();
@@ -40,13 +43,16 @@ interface SheetProps {
 
 /** A modal sheet that is open while it is mounted. Its motion follows the reduced motion setting. */
 export function Sheet({ title, accessory, onClose, children }: SheetProps) {
-  const modalRef = useRef<BottomSheetModal>(null);
+  const setSheetOpen = use(SetSheetOpenContext);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const contentWidth = useContentWidth();
 
-  useEffect(() => modalRef.current?.present(), []);
+  useEffect(() => {
+    setSheetOpen(true);
+    return () => setSheetOpen(false);
+  }, [setSheetOpen]);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -57,38 +63,43 @@ export function Sheet({ title, accessory, onClose, children }: SheetProps) {
   }, [onClose]);
 
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      onDismiss={onClose}
-      // The default makes the sheet one accessibility element and hides its controls on iOS.
-      accessible={false}
-      // A horizontal drag belongs to a slider inside the sheet.
-      activeOffsetY={[-12, 12]}
-      failOffsetX={[-8, 8]}
-      maxDynamicContentSize={height - insets.top - TOP_GAP}
-      backdropComponent={SheetBackdrop}
-      style={{ marginHorizontal: (width - contentWidth) / 2 }}
-      backgroundStyle={{ backgroundColor: colors.surface, borderRadius: 16 }}
-      handleIndicatorStyle={{ backgroundColor: colors.outline, width: 36 }}
-    >
-      <BottomSheetScrollView>
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          className="px-4"
-          style={{ paddingBottom: insets.bottom + 16 }}
+    // Not BottomSheetModal: one that unmounts before its first layout stays on screen.
+    <Portal>
+      <Animated.View exiting={FadeOut.duration(FADE_OUT_MS)} style={StyleSheet.absoluteFill}>
+        <BottomSheet
+          enablePanDownToClose
+          onClose={onClose}
+          // The default makes the sheet one accessibility element and hides its controls on iOS.
+          accessible={false}
+          // A horizontal drag belongs to a slider inside the sheet.
+          activeOffsetY={[-12, 12]}
+          failOffsetX={[-8, 8]}
+          maxDynamicContentSize={height - insets.top - TOP_GAP}
+          backdropComponent={SheetBackdrop}
+          style={{ marginHorizontal: (width - contentWidth) / 2 }}
+          backgroundStyle={{ backgroundColor: colors.surface, borderRadius: 16 }}
+          handleIndicatorStyle={{ backgroundColor: colors.outline, width: 36 }}
         >
-          <View className="min-h-11 flex-row items-center gap-3">
-            <AppText role="heading" variant="heading" className="flex-1">
-              {title}
-            </AppText>
-            {accessory}
-          </View>
-          {children}
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+          <BottomSheetScrollView>
+            <View
+              role="dialog"
+              aria-modal
+              aria-label={title}
+              onAccessibilityEscape={onClose}
+              className="px-4"
+              style={{ paddingBottom: insets.bottom + 16 }}
+            >
+              <View className="min-h-11 flex-row items-center gap-3">
+                <AppText role="heading" variant="heading" className="flex-1">
+                  {title}
+                </AppText>
+                {accessory}
+              </View>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </Animated.View>
+    </Portal>
   );
 }

@@ -1,0 +1,19 @@
+import { PortalProvider } from '@gorhom/portal';
+import { createContext, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+export const SetSheetOpenContext = createContext<(isOpen: boolean) => void>(() => undefined);
+
+/** Draws the open Sheet above `children`, and hides them from screen readers meanwhile. */
+export function SheetHost({ children }: { children: ReactNode }) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <SetSheetOpenContext value={setIsSheetOpen}>
+      <PortalProvider>
+        <View aria-hidden={isSheetOpen} className="flex-1">
+          {children}
+        </View>
+      </PortalProvider>
+    </SetSheetOpenContext>
+  );
+}
