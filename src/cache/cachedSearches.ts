@@ -34,6 +34,9 @@ export function truncateGallery(queryClient: QueryClient, searchQuery: SearchQue
 /** Marks the results of `searchQuery` and all failed queries stale, and refetches the visible ones. */
 export async function invalidateSearch(queryClient: QueryClient, searchQuery: SearchQuery) {
   const predicate = ({ queryKey, state }: Query) =>
-    isEqual(queryKey[1], searchQuery) || queryKey[0] === 'tieOrder' || state.status === 'error';
+    isEqual(queryKey[1], searchQuery) ||
+    queryKey[0] === 'tieOrder' ||
+    queryKey[0] === 'pins' ||
+    state.status === 'error';
   await queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { occurrencePageSchema } from '~/gbif/newestOccurrences';
 import { datasetSchema } from '~/lib/dataset';
+import { pinPageSchema } from '~/lib/map/pins';
 import { occurrenceRecordSchema, photoSchema } from '~/lib/occurrence';
 import { areaRankingSchema, datasetContributionSchema } from '~/lib/ranking';
 import {
@@ -23,6 +24,7 @@ function createPagedSchema(pageSchema: z.ZodType) {
 export const PERSISTED_SCHEMAS = new Map<unknown, z.ZodType>([
   ['ranking', areaRankingSchema],
   ['gallery', createPagedSchema(occurrencePageSchema)],
+  ['pins', createPagedSchema(pinPageSchema)],
   ['speciesStatistics', speciesStatisticsSchema],
   ['speciesPhotos', z.array(z.object({ photo: photoSchema, isNearby: z.boolean() }))],
   ['latestRecords', z.array(occurrenceRecordSchema)],

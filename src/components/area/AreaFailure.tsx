@@ -8,8 +8,8 @@ import { useSavedAreas } from '~/hooks/useAppRuntime';
 import type { AreaResult } from '~/hooks/useAreaResult';
 import { useRefresh } from '~/hooks/useRefresh';
 
-/** The error or offline state of a tab that has nothing saved to show. */
-export function AreaFailure({ result: { loadState, failure } }: { result: AreaResult<unknown> }) {
+/** Announces and returns the error or offline state of a tab that has nothing saved to show. */
+export function useAreaFailureMessage({ loadState, failure }: AreaResult<unknown>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasSavedAreas = useSavedAreas(({ areas }) => areas.length > 0);
@@ -44,5 +44,9 @@ export function AreaFailure({ result: { loadState, failure } }: { result: AreaRe
 
   const messageProps = getMessageProps();
   useAnnouncement(`${messageProps.title}. ${messageProps.message}`);
-  return <StateMessage {...messageProps} />;
+  return messageProps;
+}
+
+export function AreaFailure({ result }: { result: AreaResult<unknown> }) {
+  return <StateMessage {...useAreaFailureMessage(result)} />;
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '~/components/ui/Button';
-import { StateMessage } from '~/components/ui/StateMessage';
+import { StateMessage, type StateMessageProps } from '~/components/ui/StateMessage';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useSettings } from '~/hooks/useAppRuntime';
 import { useFormatters } from '~/hooks/useFormatters';
@@ -13,17 +13,17 @@ import {
   type SearchQuery,
 } from '~/lib/searchQuery';
 
-interface EmptyAreaProps {
+export interface EmptyAreaProps {
   searchQuery: SearchQuery;
   /** What the search did not find. 'species' means records that are not identified to species. */
   subject: 'records' | 'photos' | 'species';
 }
 
-/** The empty state of a search, with the ways to broaden it. */
-export function EmptyArea({
+/** Announces and returns the empty state of a search, with the ways to broaden it. */
+export function useEmptyAreaMessage({
   searchQuery: { radiusMeters, group, filters },
   subject,
-}: EmptyAreaProps) {
+}: EmptyAreaProps): StateMessageProps {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatRadius } = useFormatters();
@@ -54,12 +54,14 @@ export function EmptyArea({
   const unfilteredMessage = nextRadiusMeters ? t('empty.widenHint') : t('empty.widestHint');
   useAnnouncement(title);
 
-  return (
-    <StateMessage
-      icon={subject === 'photos' ? 'images-outline' : group}
-      title={title}
-      message={hasFilters ? t('empty.filterHint') : unfilteredMessage}
-      actions={actions}
-    />
-  );
+  return {
+    icon: subject === 'photos' ? 'images-outline' : group,
+    title,
+    message: hasFilters ? t('empty.filterHint') : unfilteredMessage,
+    actions,
+  };
+}
+
+export function EmptyArea(props: EmptyAreaProps) {
+  return <StateMessage {...useEmptyAreaMessage(props)} />;
 }

@@ -15,13 +15,15 @@ interface PhotoTileProps extends PhotoLayout {
   photo: Photo | null | undefined;
   /** Selects the placeholder's icon. */
   kingdom: string | null | undefined;
+  /** Requests the image at this size instead, to share its download with another screen. */
+  sourceLayout?: PhotoLayout;
   className?: string;
 }
 
 /** A decorative photo. A missing or failed one is a soft tile with the group's icon. */
-export function PhotoTile({ photo, kingdom, className, ...layout }: PhotoTileProps) {
+export function PhotoTile({ photo, kingdom, sourceLayout, className, ...layout }: PhotoTileProps) {
   const { width, height, fit = 'crop' } = layout;
-  const { source, savedSource, handleError } = usePhotoSource(photo, layout);
+  const { source, savedSource, handleError } = usePhotoSource(photo, sourceLayout ?? layout);
   const showsPlaceholder = photo !== undefined && !source;
   const contentFit = fit === 'crop' ? 'cover' : 'contain';
 

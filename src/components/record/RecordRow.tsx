@@ -20,7 +20,7 @@ interface RecordRowProps {
   record: OccurrenceRecord;
   /** 'species' leads with the photo and name, for a list of mixed species. */
   variant: 'date' | 'species';
-  /** False for a row outside the viewport, which then requests no common name. */
+  /** False for a row outside the viewport, which then requests no common name and no photo. */
   shouldLoad?: boolean;
 }
 
@@ -43,7 +43,7 @@ export const RecordRow = memo(function RecordRow(props: RecordRowProps) {
     >
       {showsSpecies && (
         <PhotoTile
-          photo={record.photos[0] ?? null}
+          photo={shouldLoad ? (record.photos[0] ?? null) : undefined}
           kingdom={record.kingdom}
           width={THUMBNAIL_SIZE}
           height={THUMBNAIL_SIZE}

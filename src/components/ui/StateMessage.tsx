@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 /** Below this window height, full-size art and titles would push the button off the screen. */
 export const COMPACT_WINDOW_HEIGHT = 700;
 
-interface StateMessageProps {
+export interface StateMessageProps {
   icon: IconName;
   title: string;
   message: string;
