@@ -1,6 +1,11 @@
 import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Image, Pressable, StyleSheet, View } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
+import { convertCameraToRegion, getWorldUnitsPerMeter, type MapRegion } from '~/lib/map/camera';
+import { MARKER_SIZE_POINTS } from '~/lib/map/markers';
+import { getWorldSizePoints } from '~/lib/map/mercator';
+import { MARKER_IMAGES } from '~/services/map/markerImages';
+import type { MapCircle, MapViewProps } from '~/services/mapView';
 
 import { TileLayer } from './TileLayer';
 import { drawBackdrop } from './drawBackdrop';
@@ -8,11 +13,6 @@ import { projectToScreen, transformCamera, unprojectFromScreen } from './screenP
 import type { ScreenProjection } from './screenProjection';
 import { useMapGestures } from './useMapGestures';
 
-import { convertCameraToRegion, getWorldUnitsPerMeter } from '~/lib/map/camera';
-import { MARKER_SIZE_POINTS } from '~/lib/map/markers';
-import { getWorldSizePoints } from '~/lib/map/mercator';
-import { MARKER_IMAGES } from '~/services/map/markerImages';
-import type { MapCircle, MapViewProps } from '~/services/mapView';
 
 /** The camera is at rest when it has not moved for this long. */
 const CAMERA_IDLE_MS = 120;
@@ -42,6 +42,7 @@ function CircleLayer({ circle, projection }: { circle: MapCircle; projection: Sc
 export function BrowserMapView(props: MapViewProps) {
   const { bottomPadding, circle, tileOverlay, markers } = props;
   const canvasRef = useRef<HTMLCanvasElement>(null);
+  const isGesture = useRef(false);
   const [layout, setLayout] = useState({ width: 0, height: 0 });
   const [camera, setCamera] = useState(props.camera);
   const [appliedCamera, setAppliedCamera] = useState(props.camera);
@@ -55,16 +56,21 @@ export function BrowserMapView(props: MapViewProps) {
     [camera, layout, bottomPadding],
   );
   const gestureHandlers = useMapGestures({
-    onTransform: (from, to, zoomDelta) =>
+    onTransform: (from, to, zoomDelta) => {
+      isGesture.current = true;
       setCamera((current) =>
         transformCamera({ ...projection, camera: current }, from, to, zoomDelta),
-      ),
+      );
+    },
     onPress: (point) => props.onPress?.(unprojectFromScreen(projection, point)),
     onLongPress: (point) => props.onLongPress?.(unprojectFromScreen(projection, point)),
   });
 
   const hasSize = layout.width > 0;
-  const reportRegion = useDebouncedCallback(props.onRegionChange, CAMERA_IDLE_MS);
+  const reportRegion = useDebouncedCallback((region: MapRegion) => {
+    props.onRegionChange(region, isGesture.current);
+    isGesture.current = false;
+  }, CAMERA_IDLE_MS);
   useEffect(() => {
     if (hasSize) reportRegion(convertCameraToRegion(projection.camera, projection.size));
   }, [hasSize, projection, reportRegion]);

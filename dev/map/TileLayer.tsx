@@ -1,9 +1,8 @@
 import { range } from 'es-toolkit';
-
-import type { ScreenProjection } from './screenProjection';
-
 import { getWorldSizePoints, projectCoordinates } from '~/lib/map/mercator';
 import type { MapTileOverlay } from '~/services/mapView';
+
+import type { ScreenProjection } from './screenProjection';
 
 interface TileLayerProps {
   overlay: MapTileOverlay;

@@ -1,8 +1,8 @@
 import { clamp, range } from 'es-toolkit';
+import { getWorldSizePoints, projectCoordinates } from '~/lib/map/mercator';
 
 import type { ScreenProjection } from './screenProjection';
 
-import { getWorldSizePoints, projectCoordinates } from '~/lib/map/mercator';
 
 const BACKDROP_TONES = {
   light: { land: '#EFEEE7', park: '#D3E6CB', water: '#B5D9EC', street: '#FFFFFF' },

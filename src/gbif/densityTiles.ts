@@ -50,12 +50,12 @@ export function buildDensityTileUrl(
 }
 
 /** Lists the active filters that density tiles do not apply. */
-export function listIgnoredTileFilters({ group, filters, speciesKey }: RecordSelection) {
+export function listIgnoredTileFilters({ group, filters }: RecordSelection) {
   const ignoredFilters: ('animalGroup' | 'months' | 'redListCategories')[] = [];
-  if (!speciesKey && getTaxonKeys(group, filters.animalGroup).length > 1) {
+  if (getTaxonKeys(group, filters.animalGroup).length > 1) {
     ignoredFilters.push('animalGroup');
   }
   if (filters.months.length > 0) ignoredFilters.push('months');
-  if (!speciesKey && filters.redListCategories.length > 0) ignoredFilters.push('redListCategories');
+  if (filters.redListCategories.length > 0) ignoredFilters.push('redListCategories');
   return ignoredFilters;
 }

@@ -31,8 +31,8 @@ export interface MapViewProps {
   tileOverlay: MapTileOverlay | null;
   markers: MapMarker[];
   accessibilityLabel: string;
-  /** Called when the camera comes to rest. */
-  onRegionChange(region: MapRegion): void;
+  /** Called when the camera comes to rest. `isGesture` is true when the user moved it. */
+  onRegionChange(region: MapRegion, isGesture: boolean): void;
   onMarkerPress?(markerId: string): void;
   /** Called for a press outside every marker. */
   onPress?(coordinates: Coordinates): void;

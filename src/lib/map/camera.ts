@@ -7,7 +7,7 @@ import {
   unprojectPoint,
 } from './mercator';
 
-import type { Coordinates } from '~/lib/coordinates';
+import { convertToRadians, type Coordinates } from '~/lib/coordinates';
 
 export interface MapCamera {
   center: Coordinates;
@@ -40,6 +40,10 @@ export function clampZoom(zoom: number): number {
   return clamp(zoom, MIN_ZOOM, MAX_ZOOM);
 }
 
+export function zoomCamera({ center, zoom }: MapCamera, zoomDelta: number): MapCamera {
+  return { center, zoom: clampZoom(zoom + zoomDelta) };
+}
+
 /** Returns the length of one meter at `center` as a fraction of the world's width. */
 export function getWorldUnitsPerMeter(center: Coordinates): number {
   const mercatorScale = Math.cosh((0.5 - projectCoordinates(center).y) * 2 * Math.PI);
@@ -52,6 +56,13 @@ export function fitCircle(center: Coordinates, radiusMeters: number, size: MapSi
   const diameterWorldUnits = 2 * radiusMeters * getWorldUnitsPerMeter(center);
   const zoom = Math.log2(diameterPoints / (diameterWorldUnits * TILE_SIZE_POINTS));
   return { center, zoom: clampZoom(zoom) };
+}
+
+/** Returns the square that encloses the circle. */
+export function getCircleRegion(center: Coordinates, radiusMeters: number): MapRegion {
+  const latitudeDelta = (360 * 2 * radiusMeters) / EQUATOR_LENGTH_METERS;
+  const longitudeDelta = latitudeDelta / Math.cos(convertToRadians(center.latitude));
+  return { ...center, latitudeDelta, longitudeDelta };
 }
 
 export function convertCameraToRegion({ center, zoom }: MapCamera, size: MapSize): MapRegion {

@@ -14,6 +14,17 @@ export interface RecordSelection {
   speciesKey: string | null;
 }
 
+/** A focused species replaces the criteria that choose among species. */
+export function buildRecordSelection(
+  group: Group,
+  filters: SearchFilters,
+  speciesKey: string | null,
+): RecordSelection {
+  if (speciesKey === null) return { group, filters, speciesKey };
+  const recordFilters = { ...filters, animalGroup: null, redListCategories: [] };
+  return { group: 'all', filters: recordFilters, speciesKey };
+}
+
 const pinPageRequestSchema = z.object({
   rectangleIndex: z.number(),
   offset: z.number(),
@@ -29,7 +40,7 @@ export const pinPageSchema = pinPageRequestSchema.extend({
 });
 export type PinPage = z.infer<typeof pinPageSchema>;
 
-export const MAX_PIN_COUNT = 300;
+const MAX_PIN_COUNT = 300;
 /** At 6.6 KB a record and 750 kbit/s, 30 records arrive in 2.8 s, and 300 would take 21.8 s. */
 const FIRST_PAGE_SIZE = 30;
 /** 7 s on the same link, which leaves half of the 15 s timeout for concurrent requests. */

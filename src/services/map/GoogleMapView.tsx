@@ -109,13 +109,11 @@ export function GoogleMapView({
       showsIndoors={false}
       showsMyLocationButton={false}
       onMapReady={() => setIsReady(true)}
-      onRegionChangeComplete={(region) =>
+      onRegionChangeComplete={(region, { isGesture = false }) => {
         // Android reports a negative longitudeDelta across the antimeridian.
-        onRegionChange({
-          ...region,
-          longitudeDelta: region.longitudeDelta + (region.longitudeDelta < 0 ? 360 : 0),
-        })
-      }
+        const longitudeDelta = region.longitudeDelta + (region.longitudeDelta < 0 ? 360 : 0);
+        onRegionChange({ ...region, longitudeDelta }, isGesture);
+      }}
       onPress={({ nativeEvent }) => {
         if (nativeEvent.action !== 'marker-press') onPress?.(nativeEvent.coordinate);
       }}

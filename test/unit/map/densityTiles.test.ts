@@ -1,5 +1,5 @@
 import { buildDensityTileUrl, listIgnoredTileFilters } from '~/gbif/densityTiles';
-import type { RecordSelection } from '~/lib/map/pins';
+import { buildRecordSelection, type RecordSelection } from '~/lib/map/pins';
 import { EMPTY_FILTERS, type Group, type SearchFilters } from '~/lib/searchQuery';
 
 const BASE_URL = 'https://api.gbif.org';
@@ -9,7 +9,7 @@ function buildSelection(
   filters: Partial<SearchFilters> = {},
   speciesKey: string | null = null,
 ): RecordSelection {
-  return { group, filters: { ...EMPTY_FILTERS, ...filters }, speciesKey };
+  return buildRecordSelection(group, { ...EMPTY_FILTERS, ...filters }, speciesKey);
 }
 
 function getParameters(selection: RecordSelection) {

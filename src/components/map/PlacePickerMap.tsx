@@ -1,0 +1,66 @@
+import { useState, type ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+
+import { MAP_CONTROLS_HEIGHT, MapControls } from './MapControls';
+import { overlayStyles } from './overlayStyles';
+
+import { useMapSize } from '~/hooks/map/useMapSize';
+import type { PlacePicker } from '~/hooks/map/usePlacePicker';
+import { convertRegionToCamera, zoomCamera } from '~/lib/map/camera';
+import type { MapType, MapViewProps } from '~/services/mapView';
+import { useTheme } from '~/theme/theme';
+
+function Crosshair() {
+  return (
+    <View className="absolute inset-0 items-center justify-center" style={overlayStyles.decoration}>
+      <View className="absolute h-[76px] w-0.5 rounded-full bg-accent" />
+      <View className="absolute h-0.5 w-[76px] rounded-full bg-accent" />
+      <View className="absolute size-12 rounded-full border-2 border-accent" />
+      <View
+        className="size-4 rounded-full border-[3px] border-white bg-accent"
+        style={overlayStyles.shadow}
+      />
+    </View>
+  );
+}
+
+interface PlacePickerMapProps {
+  MapView: ComponentType<MapViewProps>;
+  picker: PlacePicker;
+}
+
+/** A map that moves under a fixed crosshair. It gives up its height to the keyboard. */
+export function PlacePickerMap({ MapView, picker }: PlacePickerMapProps) {
+  const { t } = useTranslation();
+  const { isDark } = useTheme();
+  const { size, onLayout } = useMapSize(useWindowDimensions());
+  const [mapType, setMapType] = useState<MapType>('standard');
+
+  return (
+    <View className="flex-1 overflow-hidden" onLayout={onLayout}>
+      <MapView
+        accessibilityLabel={t('placePicker.mapLabel')}
+        camera={picker.command}
+        bottomPadding={0}
+        mapType={mapType}
+        isDark={isDark}
+        circle={null}
+        tileOverlay={null}
+        markers={[]}
+        onRegionChange={(region, isGesture) =>
+          picker.handleCameraChange(convertRegionToCamera(region, size.width), isGesture)
+        }
+        onPress={(point) => (Keyboard.isVisible() ? Keyboard.dismiss() : picker.selectPoint(point))}
+      />
+      <Crosshair />
+      {size.height >= MAP_CONTROLS_HEIGHT && (
+        <MapControls
+          mapType={mapType}
+          onMapTypeChange={setMapType}
+          onZoom={(zoomDelta) => picker.moveCamera((camera) => zoomCamera(camera, zoomDelta))}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import { TILE_NAME_HEIGHT } from './TopSpeciesTile';
+
+import { SHEET_HEADER_HEIGHT, type MapLayout } from '~/hooks/map/useMapLayout';
+import { MAX_CONTENT_WIDTH } from '~/hooks/useContentWidth';
+
+const PAGE_MARGIN = 16;
+export const TILE_GAP = 8;
+/** A larger tile would not fit the collapsed sheet. */
+const MAX_TILE_SIZE = 88;
+const SPECIES_TOOLBAR_HEIGHT = 56;
+const SPECIES_ROW_HEIGHT = 80;
+
+/** Lays out one tile for each row on the first screen of the Species tab. */
+export function computeTileGrid({ contentHeight, mapSize }: MapLayout) {
+  const tileCount = Math.ceil((contentHeight - SPECIES_TOOLBAR_HEIGHT) / SPECIES_ROW_HEIGHT);
+  const gridWidth = Math.min(mapSize.width, MAX_CONTENT_WIDTH) - 2 * PAGE_MARGIN + TILE_GAP;
+  const columnCount = Math.ceil(gridWidth / (MAX_TILE_SIZE + TILE_GAP));
+  const tileSize = Math.floor(gridWidth / columnCount) - TILE_GAP;
+  // Two rows at least, so that the sheet always has a second height to expand to.
+  const rowCount = Math.max(2, Math.ceil(tileCount / columnCount));
+  const sheetHeight = SHEET_HEADER_HEIGHT + rowCount * (tileSize + TILE_NAME_HEIGHT + TILE_GAP);
+  return { tileCount, columnCount, tileSize, sheetHeight };
+}
