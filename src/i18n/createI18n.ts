@@ -1,12 +1,22 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
 
-import { createInstance } from 'i18next';
+import { mapValues } from 'es-toolkit';
+import { createInstance, type ResourceKey } from 'i18next';
 
+import de from './locales/de.json';
 import enCore from './locales/en.json';
 import enMap from './locales/en.map.json';
+import es from './locales/es.json';
+import fr from './locales/fr.json';
+import nl from './locales/nl.json';
+import pt from './locales/pt.json';
+
+import type { AppLanguage } from '~/lib/appLanguages';
 
 const en = { ...enCore, ...enMap };
+
+const TRANSLATIONS: Record<AppLanguage, ResourceKey> = { de, en, es, fr, nl, pt };
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -17,7 +27,7 @@ declare module 'i18next' {
 export function createI18n() {
   const i18n = createInstance();
   void i18n.init({
-    resources: { en: { translation: en } },
+    resources: mapValues(TRANSLATIONS, (translation) => ({ translation })),
     fallbackLng: 'en',
     initAsync: false,
     // Values render as React Native text, never as markup. The checklist page escapes its own.
