@@ -10,13 +10,6 @@ module.exports = {
   theme: {
     // Each weight is a separate bundled font, so `font-*` selects a family and never a weight.
     fontWeight: {},
-    fontFamily: {
-      regular: 'Inter_400Regular',
-      medium: 'Inter_500Medium',
-      semibold: 'Inter_600SemiBold',
-      serif: 'SourceSerif4_600SemiBold',
-      'serif-italic': 'SourceSerif4_400Regular_Italic',
-    },
     fontSize: {
       display: ['34px', '40px'],
       title: ['28px', '34px'],
@@ -26,7 +19,15 @@ module.exports = {
       caption: ['12px', '16px'],
     },
     extend: {
-      // ThemeProvider sets these variables from the active palette.
+      // In `extend`, because NativeWind's native preset extends `serif` with the system's font.
+      fontFamily: {
+        regular: 'Inter_400Regular',
+        medium: 'Inter_500Medium',
+        semibold: 'Inter_600SemiBold',
+        serif: 'SourceSerif4_600SemiBold',
+        'serif-italic': 'SourceSerif4_400Regular_Italic',
+      },
+      // AppShell sets these variables from the active palette.
       colors: Object.fromEntries(
         Object.keys(palettes.light).map((colorName) => [colorName, `var(--color-${colorName})`]),
       ),

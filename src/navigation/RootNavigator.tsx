@@ -56,7 +56,12 @@ export function RootNavigator() {
               />
             </Stack.Group>
           )}
-          <Stack.Screen name="PlacePicker" component={PlacePickerScreen} />
+          <Stack.Screen
+            name="PlacePicker"
+            component={PlacePickerScreen}
+            // From iOS 26, a swipe anywhere goes back by default, which competes with panning the map.
+            options={{ fullScreenGestureEnabled: false }}
+          />
           <Stack.Screen name="SavedAreas" component={SavedAreasScreen} />
           <Stack.Screen name="RenameArea" component={RenameAreaScreen} />
           <Stack.Screen name="NameLanguage" component={NameLanguageScreen} />

@@ -8,12 +8,13 @@ import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import { PhotoCaption } from '~/components/photo/PhotoCaption';
 import { PhotoTile } from '~/components/photo/PhotoTile';
 import { IconButton } from '~/components/ui/IconButton';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { getPhotoId, type LabelledPhoto } from '~/lib/occurrence';
 import type { ScreenProps } from '~/navigation/routes';
 
 const getPhotoKey = ({ photo }: LabelledPhoto) => getPhotoId(photo);
 
-/** A full-screen pager with pinch and double-tap zoom. */
+/** A full-screen pager with pinch and double-tap zoom. A swipe down closes it. */
 export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewer'>) {
   const { photos, initialIndex, kingdom } = route.params;
   const { t } = useTranslation();
@@ -21,6 +22,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
   const { width, height } = useWindowDimensions();
   const galleryRef = useRef<GalleryRefType>(null);
   const [index, setIndex] = useState(initialIndex);
+  useAnnouncement(t('photo.position', { position: index + 1, total: photos.length }));
 
   const renderPhoto = useCallback(
     ({ photo }: LabelledPhoto) => (
@@ -34,7 +36,11 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
   }
 
   return (
-    <View testID="photo-viewer" className="flex-1 bg-black">
+    <View
+      testID="photo-viewer"
+      onAccessibilityEscape={navigation.goBack}
+      className="flex-1 bg-black"
+    >
       <StatusBar style="light" />
       <Gallery
         ref={galleryRef}
@@ -45,6 +51,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
         keyExtractor={getPhotoKey}
         renderItem={renderPhoto}
         onIndexChange={setIndex}
+        onSwipe={(direction) => direction === 'down' && navigation.goBack()}
       />
       <View className="absolute inset-x-3 flex-row" style={{ top: insets.top + 6 }}>
         <IconButton
@@ -71,7 +78,6 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
         )}
       </View>
       <View
-        aria-live="polite"
         className="absolute inset-x-0 bottom-0 bg-black/65 pt-3"
         style={{ paddingBottom: insets.bottom + 16 }}
       >

@@ -7,7 +7,6 @@ import { Button } from '~/components/ui/Button';
 import { StackScreen } from '~/components/ui/StackScreen';
 import { TextField } from '~/components/ui/TextField';
 import { usePlacePicker } from '~/hooks/map/usePlacePicker';
-import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useServices } from '~/hooks/useAppRuntime';
 
 export function PlacePickerScreen() {
@@ -15,7 +14,6 @@ export function PlacePickerScreen() {
   const { MapView } = useServices();
   const picker = usePlacePicker();
   const errorMessage = picker.errorCode && t(`placePicker.errors.${picker.errorCode}`);
-  useAnnouncement(errorMessage);
 
   return (
     <StackScreen title={t('header.choosePlace')}>

@@ -41,6 +41,7 @@ export function PhotoCarousel({ photos, kingdom, width, height }: PhotoCarouselP
         }
         renderItem={({ item, index }) => (
           <Pressable
+            testID="carousel-photo"
             role="button"
             aria-label={t('photo.open', { position: index + 1, total: photos.length })}
             onPress={() =>

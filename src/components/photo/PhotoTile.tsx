@@ -52,7 +52,7 @@ export function PhotoTile({ photo, kingdom, sourceLayout, className, ...layout }
           accessibilityLabel=""
           source={source}
           placeholder={savedSource}
-          recyclingKey={getPhotoId(photo)}
+          key={getPhotoId(photo)}
           contentFit={contentFit}
           placeholderContentFit={contentFit}
           transition={FADE_IN_MS}

@@ -35,7 +35,7 @@ export function Chip({
         playSelectionHaptic();
         onPress();
       }}
-      className={clsx('min-h-11 justify-center py-[3px] active:opacity-60', className)}
+      className={clsx('min-h-11 max-w-full justify-center py-[3px] active:opacity-60', className)}
     >
       <View
         className={clsx(
@@ -44,7 +44,7 @@ export function Chip({
         )}
       >
         {icon && <Icon name={icon} size={17} tone={tone} />}
-        <AppText variant="secondaryMedium" tone={tone}>
+        <AppText variant="secondaryMedium" tone={tone} className="shrink">
           {label}
         </AppText>
       </View>

@@ -35,7 +35,7 @@ export function SegmentedControl<T extends string>(props: SegmentedControlProps<
             <View
               className={clsx(
                 'grow items-center justify-center rounded-full px-1.5',
-                isSelected && 'bg-accent',
+                isSelected ? 'bg-accent' : 'bg-fill',
               )}
             >
               <AppText

@@ -1,35 +1,33 @@
 import BottomSheet, {
-  BottomSheetBackdrop,
   BottomSheetScrollView,
-  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { use, useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
+import { SheetBackdrop } from './SheetBackdrop';
 import { SetSheetOpenContext } from './SheetHost';
 
 import { useContentWidth } from '~/hooks/useContentWidth';
-import { useTheme } from '~/theme/theme';
 
 /** Leaves a strip of the backdrop above a tall sheet, to tap for closing it. */
-const TOP_GAP = 32;
+const TOP_GAP = 44;
 const FADE_OUT_MS = 160;
 
-function SheetBackdrop(props: BottomSheetBackdropProps) {
-  const { t } = useTranslation();
+// The library's background and handle are screen reader stops with English labels.
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View className="pointer-events-none rounded-t-2xl bg-surface" style={style} />;
+}
+
+function SheetHandle() {
   return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessibilityLabel={t('common.close')}
-      accessibilityHint=""
-    />
+    <View className="items-center py-2.5">
+      <View className="h-1 w-9 rounded-full bg-outline" />
+    </View>
   );
 }
 
@@ -44,7 +42,6 @@ interface SheetProps {
 /** A modal sheet that is open while it is mounted. Its motion follows the reduced motion setting. */
 export function Sheet({ title, accessory, onClose, children }: SheetProps) {
   const setSheetOpen = use(SetSheetOpenContext);
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const contentWidth = useContentWidth();
@@ -76,9 +73,9 @@ export function Sheet({ title, accessory, onClose, children }: SheetProps) {
           failOffsetX={[-8, 8]}
           maxDynamicContentSize={height - insets.top - TOP_GAP}
           backdropComponent={SheetBackdrop}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
           style={{ marginHorizontal: (width - contentWidth) / 2 }}
-          backgroundStyle={{ backgroundColor: colors.surface, borderRadius: 16 }}
-          handleIndicatorStyle={{ backgroundColor: colors.outline, width: 36 }}
         >
           <BottomSheetScrollView>
             <View

@@ -10,7 +10,8 @@ export function SheetHost({ children }: { children: ReactNode }) {
   return (
     <SetSheetOpenContext value={setIsSheetOpen}>
       <PortalProvider>
-        <View aria-hidden={isSheetOpen} className="flex-1">
+        {/* A flattened view would move the native screens to a new parent when it is hidden. */}
+        <View aria-hidden={isSheetOpen} collapsable={false} className="flex-1">
           {children}
         </View>
       </PortalProvider>

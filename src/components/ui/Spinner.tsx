@@ -1,4 +1,4 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import type { Tone } from './AppText';
 
@@ -8,10 +8,9 @@ import { useTheme } from '~/theme/theme';
 export function Spinner({ tone = 'accent' }: { tone?: Tone }) {
   const { colors } = useTheme();
   return (
-    <ActivityIndicator
-      aria-hidden
-      testID="spinner"
-      color={tone === 'white' ? 'white' : colors[tone]}
-    />
+    // ActivityIndicator does not translate aria props on native.
+    <View aria-hidden>
+      <ActivityIndicator testID="spinner" color={tone === 'white' ? 'white' : colors[tone]} />
+    </View>
   );
 }

@@ -22,7 +22,13 @@ export function StackScreen({ title, toolbar, children }: StackScreenProps) {
   const insets = useSafeAreaInsets();
   return (
     // Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad.
-    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background">
+    <KeyboardAvoidingView
+      testID="stack-screen"
+      behavior="padding"
+      // The keyboard covers the home bar, which the content below already pads for.
+      keyboardVerticalOffset={-insets.bottom}
+      className="flex-1 bg-background"
+    >
       <View
         className="border-b-hairline border-divider bg-surface"
         style={{ paddingTop: insets.top }}

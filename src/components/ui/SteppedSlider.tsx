@@ -29,7 +29,8 @@ export function SteppedSlider(props: SteppedSliderProps) {
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives the adjustable trait to this value alone, not to role="slider".
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={minimumValue}
       aria-valuemax={maximumValue}

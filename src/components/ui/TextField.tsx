@@ -1,12 +1,13 @@
 import { clsx } from 'clsx';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useTheme } from '~/theme/theme';
 
 interface TextFieldProps extends TextInputProps {
@@ -23,6 +24,7 @@ export function TextField({ label, icon, errorMessage, className, ...inputProps 
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderClass = isFocused ? 'border-accent' : 'border-divider';
+  useAnnouncement(errorMessage ?? null);
 
   return (
     <View className={clsx('gap-1.5', className)}>
@@ -43,10 +45,12 @@ export function TextField({ label, icon, errorMessage, className, ...inputProps 
           aria-label={label}
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
+          // iOS colors its caret with this; Android would paint selected text opaque.
+          selectionColor={Platform.select({ ios: colors.accent })}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           // No line height: iOS misaligns single-line input text that has one.
-          className="min-h-11 min-w-0 flex-1 font-regular text-[16px] text-ink outline-none"
+          className="min-h-11 min-w-0 flex-1 font-regular text-[16px] text-ink web:outline-none"
           {...inputProps}
         />
         {inputProps.value !== '' && (
@@ -59,7 +63,7 @@ export function TextField({ label, icon, errorMessage, className, ...inputProps 
         )}
       </View>
       {errorMessage ? (
-        <AppText role="alert" aria-live="polite" variant="secondary" tone="danger">
+        <AppText role="alert" variant="secondary" tone="danger">
           {errorMessage}
         </AppText>
       ) : null}
