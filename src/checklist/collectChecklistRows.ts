@@ -1,7 +1,11 @@
 import { fromByteArray } from 'base64-js';
 
-import { downloadImage } from '~/cache/downloadImage';
-import { buildCommonNamesQuery, buildSpeciesProfileQuery } from '~/cache/lookupQueries';
+import { createImageDownloader } from '~/cache/downloadImage';
+import {
+  buildCommonNamesQuery,
+  buildSpeciesProfileQuery,
+  type LookupQueryBuilder,
+} from '~/cache/lookupQueries';
 import { observeQuery } from '~/cache/observeQuery';
 import { getErrorKind } from '~/gbif/errors';
 import { buildSpeciesPageUrl } from '~/gbif/pageUrls';
@@ -22,7 +26,10 @@ interface CollectOptions {
   onProgress: (fraction: number) => void;
 }
 
-/** Loads every ranked species from a saved area, the cache or GBIF. Rejects if a name is missing. */
+/**
+ * Loads every ranked species from a saved area, the cache or GBIF. Rejects when a look-up fails or
+ * the connection drops, so that no row is incomplete by accident.
+ */
 export async function collectChecklistRows(
   runtime: AppRuntime,
   entries: FacetCount[],
@@ -31,50 +38,73 @@ export async function collectChecklistRows(
   const { gbifClient, queryClient, savedAreaFiles } = runtime;
   const { areas } = runtime.savedAreaStore.getState();
   const { nameLanguage } = runtime.settingsStore.getState();
+  const { isOnline } = runtime.networkStore.getState();
+  const downloadImage = createImageDownloader(runtime, { sizePixels: PHOTO_SIZE_PIXELS, signal });
+  const savedKeys = new Set(areas.flatMap(({ ranking }) => ranking.species.map(({ key }) => key)));
   let completedCount = 0;
 
-  async function loadImageBase64(photo: Photo): Promise<string | null> {
-    const photoId = getPhotoId(photo);
-    const area = areas.find(({ imageByteCounts }) => photoId in imageByteCounts);
-    if (area) return savedAreaFiles.readImageBase64(area.id, photoId);
-    const bytes = await downloadImage(runtime, { photo, sizePixels: PHOTO_SIZE_PIXELS }, signal);
-    return bytes && fromByteArray(bytes);
+  /** Resolves to undefined for a key that GBIF does not know, now or when an area was saved. */
+  async function lookUpSpecies<TData>(buildQuery: LookupQueryBuilder<TData>, key: string) {
+    if (savedKeys.has(key)) return undefined;
+    try {
+      return await observeQuery(queryClient, buildQuery(gbifClient, key), signal);
+    } catch (error) {
+      if (getErrorKind(error) === 'notFound') return undefined;
+      throw error;
+    }
   }
 
-  async function loadPhoto(photo: Photo | null): Promise<ChecklistRow['photo']> {
-    if (!photo || !parseLicense(photo.license)?.isCreativeCommons) return null;
-    const base64 = await loadImageBase64(photo).catch((error: unknown) => {
-      // Offline, a checklist is still useful without the photos that were not saved.
-      if (getErrorKind(error) !== 'network') throw error;
-    });
+  async function readSavedImage(photoId: string): Promise<string | null> {
+    const area = areas.find(({ imageByteCounts }) => photoId in imageByteCounts);
+    return area ? savedAreaFiles.readImageBase64(area.id, photoId).catch(() => null) : null;
+  }
+
+  async function fetchImage(photo: Photo, speciesKey: string): Promise<string | null> {
+    try {
+      const bytes = await downloadImage(photo);
+      return bytes && fromByteArray(bytes);
+    } catch (error) {
+      // Offline, and for a saved species, a checklist is still useful without this photo.
+      if (!signal.aborted && (!isOnline || savedKeys.has(speciesKey))) return null;
+      throw error;
+    }
+  }
+
+  async function loadPhoto(photo: Photo, speciesKey: string): Promise<ChecklistRow['photo']> {
+    if (!parseLicense(photo.license)?.isCreativeCommons) return null;
+    const base64 =
+      (await readSavedImage(getPhotoId(photo))) ?? (await fetchImage(photo, speciesKey));
     if (!base64) return null;
     return { dataUri: `data:image/jpeg;base64,${base64}`, credit: formatPhotoCredit(photo) };
   }
 
-  async function loadRow({ key, count }: FacetCount): Promise<ChecklistRow> {
+  async function loadRow({ key, count }: FacetCount) {
     const [profile, commonNames] = await Promise.all([
       findSavedValue(areas, (area) => area.profiles[key]) ??
-        observeQuery(queryClient, buildSpeciesProfileQuery(gbifClient, key), signal),
+        lookUpSpecies(buildSpeciesProfileQuery, key),
       findSavedValue(areas, (area) => area.commonNames[key]) ??
-        observeQuery(queryClient, buildCommonNamesQuery(gbifClient, key), signal),
+        lookUpSpecies(buildCommonNamesQuery, key),
     ]);
-    const photo = includesPhotos ? await loadPhoto(profile.photo) : null;
+    const photo = includesPhotos && profile?.photo ? await loadPhoto(profile.photo, key) : null;
     completedCount += 1;
     onProgress(completedCount / entries.length);
     return {
-      commonName: commonNames[nameLanguage]?.[0] ?? null,
-      scientificName: profile.canonicalName,
-      family: profile.family,
-      redListCategory: profile.redListCategory,
+      commonName: commonNames?.[nameLanguage]?.[0] ?? null,
+      scientificName: profile?.canonicalName ?? null,
+      family: profile?.family ?? null,
+      redListCategory: profile?.redListCategory ?? null,
       count,
-      sourceUrl: buildSpeciesPageUrl(profile),
+      sourceUrl: buildSpeciesPageUrl(profile ?? { speciesKey: key, colTaxonKey: null }),
       photo,
     };
   }
 
-  return (await Promise.all(entries.map(loadRow))).sort(
-    (first, second) =>
-      second.count - first.count ||
-      compareScientificNames(first.scientificName, second.scientificName),
-  );
+  const missingName = runtime.i18n.t('species.nameUnavailable');
+  return (await Promise.all(entries.map(loadRow)))
+    .sort(
+      (first, second) =>
+        second.count - first.count ||
+        compareScientificNames(first.scientificName, second.scientificName),
+    )
+    .map((row) => ({ ...row, scientificName: row.scientificName ?? missingName }));
 }

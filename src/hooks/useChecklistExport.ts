@@ -7,6 +7,7 @@ import { useSearchDescription } from './useSearchDescription';
 
 import { getRequestFailure } from '~/cache/retryPolicy';
 import { collectChecklistRows } from '~/checklist/collectChecklistRows';
+import { describeSpeciesCount } from '~/checklist/describeSpeciesCount';
 import { GbifError } from '~/gbif/errors';
 import type { ChecklistRow } from '~/lib/checklist';
 import { buildChecklistCsv } from '~/lib/checklistCsv';
@@ -35,7 +36,7 @@ export function useChecklistExport(snapshot: AreaSnapshot<AreaRanking>, onExport
       detailLines: [
         `${formatCoordinates(searchQuery.searchCenter)} · ${describeSearch(searchQuery)}`,
         [
-          t('species.count', { count: rows.length }),
+          describeSpeciesCount(ranking, t),
           t('common.recordCount', { count: ranking.totalRecordCount }),
           date,
         ].join(' · '),

@@ -1,9 +1,10 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { mapValues } from 'es-toolkit';
 
 import { fetchAreaContent } from './fetchAreaContent';
 import type { SavedAreaFiles } from './savedAreaFiles';
 
-import { downloadImage } from '~/cache/downloadImage';
+import { createImageDownloader } from '~/cache/downloadImage';
 import type { GbifClient } from '~/gbif/client';
 import { countUtf8Bytes } from '~/lib/byteCount';
 import { getPhotoId, type Photo } from '~/lib/occurrence';
@@ -35,13 +36,35 @@ interface DownloadOptions {
   onProgress: (progress: DownloadProgress) => void;
 }
 
+/** Gives a species its previous photo back when the image of its new one could not be stored. */
+function restoreLostPhotos(area: SavedArea, previousArea: SavedArea): SavedArea {
+  const imageByteCounts = { ...area.imageByteCounts };
+  const profiles = mapValues(area.profiles, (profile, speciesKey) => {
+    const isLost = profile.photo && !(getPhotoId(profile.photo) in imageByteCounts);
+    const previousPhoto = previousArea.profiles[speciesKey]?.photo;
+    const byteCount = previousPhoto && previousArea.imageByteCounts[getPhotoId(previousPhoto)];
+    if (!isLost || !previousPhoto || !byteCount) return profile;
+    imageByteCounts[getPhotoId(previousPhoto)] = byteCount;
+    return { ...profile, photo: previousPhoto };
+  });
+  return { ...area, profiles, imageByteCounts };
+}
+
 export async function downloadSavedArea(
   dependencies: DownloadDependencies,
   { id, name, searchQuery }: DownloadRequest,
   { previousArea, signal, onProgress }: DownloadOptions,
 ): Promise<SavedArea> {
   const { savedAreaFiles } = dependencies;
+  const downloadImage = createImageDownloader(dependencies, {
+    sizePixels: IMAGE_SIZE_PIXELS,
+    signal,
+  });
   let byteCount = 0;
+
+  function assertNotAborted() {
+    if (signal.aborted) throw new Error(`Download of saved area ${id} was aborted`);
+  }
 
   const content = await fetchAreaContent(dependencies, searchQuery, {
     signal,
@@ -53,8 +76,8 @@ export async function downloadSavedArea(
   });
 
   async function storeImage(photo: Photo): Promise<number | null> {
-    const image = { photo, sizePixels: IMAGE_SIZE_PIXELS };
-    const bytes = await downloadImage(dependencies, image, signal);
+    const bytes = await downloadImage(photo);
+    assertNotAborted();
     if (bytes) await savedAreaFiles.writeImage(id, getPhotoId(photo), bytes);
     return bytes?.length ?? null;
   }
@@ -74,8 +97,9 @@ export async function downloadSavedArea(
     }),
   );
 
-  if (signal.aborted) throw new Error(`Download of saved area ${id} was aborted`);
-  const area: SavedArea = { version: 1, id, name, ...content, imageByteCounts };
+  assertNotAborted();
+  const newArea: SavedArea = { version: 1, id, name, ...content, imageByteCounts };
+  const area = previousArea ? restoreLostPhotos(newArea, previousArea) : newArea;
   await savedAreaFiles.writeManifest(area);
   return area;
 }

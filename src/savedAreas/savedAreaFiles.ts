@@ -1,4 +1,4 @@
-import { difference } from 'es-toolkit';
+import { attempt, difference } from 'es-toolkit';
 
 import { savedAreaSchema, type SavedArea } from '~/lib/savedArea';
 import type { FileStorage } from '~/services/types';
@@ -7,6 +7,7 @@ const ROOT_DIRECTORY = 'saved-areas';
 const MANIFEST_NAME_PATTERN = /^manifest-(\d+)\.json$/;
 
 const getAreaDirectory = (areaId: string) => `${ROOT_DIRECTORY}/${areaId}`;
+const getTemporaryPath = (areaId: string) => `${getAreaDirectory(areaId)}/manifest.tmp`;
 const getImageDirectory = (areaId: string) => `${getAreaDirectory(areaId)}/images`;
 const getImageName = (photoId: string) => `${photoId}.jpg`;
 
@@ -21,7 +22,7 @@ function getManifestPath(areaId: string, revision: number): string {
 /**
  * Stores each area as saved-areas/<id>/manifest-<revision>.json plus its images. A manifest appears
  * by one rename, after its images, and the highest revision wins. Until then the previous revision
- * and its images stay untouched.
+ * and its images stay untouched. The caller runs one change of an area at a time.
  */
 export function createSavedAreaFiles(fileStorage: FileStorage) {
   /** Returns the revisions of an area's manifests, highest first. */
@@ -32,15 +33,25 @@ export function createSavedAreaFiles(fileStorage: FileStorage) {
       .sort((first, second) => second - first);
   }
 
-  async function loadArea(areaId: string): Promise<SavedArea | null> {
-    const [revision] = await listRevisions(areaId);
-    if (revision === undefined) {
-      // The first download of this area was interrupted.
-      await fileStorage.remove(getAreaDirectory(areaId));
-      return null;
+  /** Removes the lowest revision first, so that an interruption never restores an older one. */
+  async function removeManifests(areaId: string, revisions: number[]) {
+    for (const revision of [...revisions].reverse()) {
+      await fileStorage.remove(getManifestPath(areaId, revision));
     }
-    const manifest = await fileStorage.readText(getManifestPath(areaId, revision));
-    return savedAreaSchema.parse(JSON.parse(manifest));
+  }
+
+  async function loadArea(areaId: string): Promise<SavedArea | null> {
+    const revisions = await listRevisions(areaId);
+    // The first download or the deletion of this area was interrupted.
+    if (revisions.length === 0) await fileStorage.remove(getAreaDirectory(areaId));
+
+    for (const revision of revisions) {
+      const text = await fileStorage.readText(getManifestPath(areaId, revision));
+      // A power failure can truncate a renamed file that the system had not yet flushed.
+      const [syntaxError, manifest] = attempt<unknown, Error>(() => JSON.parse(text));
+      if (!syntaxError) return savedAreaSchema.parse(manifest);
+    }
+    return null;
   }
 
   async function removeUnusedFiles(areaId: string, area: SavedArea | undefined) {
@@ -48,15 +59,14 @@ export function createSavedAreaFiles(fileStorage: FileStorage) {
     const imageDirectory = getImageDirectory(areaId);
     const usedNames = Object.keys(area.imageByteCounts).map(getImageName);
     const unusedNames = difference(await fileStorage.listDirectory(imageDirectory), usedNames);
-    const [, ...oldRevisions] = await listRevisions(areaId);
     const unusedPaths = [
+      getTemporaryPath(areaId),
       ...unusedNames.map((name) => `${imageDirectory}/${name}`),
-      ...oldRevisions.map((revision) => getManifestPath(areaId, revision)),
     ];
     await Promise.all(unusedPaths.map((path) => fileStorage.remove(path)));
   }
 
-  const savedAreaFiles = {
+  return {
     /** Skips an area that cannot be read, and leaves its files for a later launch. */
     async loadAreas(): Promise<SavedArea[]> {
       const areaIds = await fileStorage.listDirectory(ROOT_DIRECTORY).catch(() => []);
@@ -64,19 +74,26 @@ export function createSavedAreaFiles(fileStorage: FileStorage) {
       return areas.filter((area) => area !== null);
     },
 
+    /** Resolves once the new revision is in place. The next write repeats a failed clean-up. */
     async writeManifest(area: SavedArea) {
-      const [latestRevision = 0] = await listRevisions(area.id);
-      const temporaryPath = `${getAreaDirectory(area.id)}/manifest.tmp`;
+      const oldRevisions = await listRevisions(area.id);
+      const temporaryPath = getTemporaryPath(area.id);
       await fileStorage.writeFile(temporaryPath, JSON.stringify(area));
-      await fileStorage.move(temporaryPath, getManifestPath(area.id, latestRevision + 1));
-      await savedAreaFiles.removeUnusedFiles(area.id, area);
+      await fileStorage.move(temporaryPath, getManifestPath(area.id, (oldRevisions[0] ?? 0) + 1));
+      await removeManifests(area.id, oldRevisions)
+        .then(() => removeUnusedFiles(area.id, area))
+        .catch(() => undefined);
     },
 
-    /** Keeps only what `area` refers to. Never rejects: the next write removes any leftover. */
+    /** Removes what a failed change wrote, and keeps what `area` refers to. Never rejects. */
     removeUnusedFiles: (areaId: string, area: SavedArea | undefined) =>
       removeUnusedFiles(areaId, area).catch(() => undefined),
 
-    removeArea: (areaId: string) => fileStorage.remove(getAreaDirectory(areaId)),
+    /** The area is gone with its last manifest. loadAreas removes any images that remain. */
+    async removeArea(areaId: string) {
+      await removeManifests(areaId, await listRevisions(areaId));
+      await fileStorage.remove(getAreaDirectory(areaId)).catch(() => undefined);
+    },
 
     writeImage: (areaId: string, photoId: string, bytes: Uint8Array) =>
       fileStorage.writeFile(getImagePath(areaId, photoId), bytes),
@@ -87,7 +104,6 @@ export function createSavedAreaFiles(fileStorage: FileStorage) {
     getImageUri: (areaId: string, photoId: string) =>
       fileStorage.getUri(getImagePath(areaId, photoId)),
   };
-  return savedAreaFiles;
 }
 
 export type SavedAreaFiles = ReturnType<typeof createSavedAreaFiles>;

@@ -18,7 +18,7 @@ export function RenameAreaScreen({ navigation, route }: ScreenProps<'RenameArea'
           initialName={area.name}
           submitLabel={t('savedAreas.saveName')}
           onSubmit={(name) =>
-            renameArea(area, name).then(
+            renameArea(area.id, name).then(
               () => navigation.popTo('SavedAreas'),
               () => showToast({ message: t('failure.storage'), tone: 'failure' }),
             )

@@ -1,9 +1,11 @@
+import { isEqual } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AreaNameForm } from '~/components/savedAreas/AreaNameForm';
 import { DownloadCard } from '~/components/savedAreas/DownloadCard';
 import { SavedAreaContents } from '~/components/savedAreas/SavedAreaContents';
+import { Banner } from '~/components/ui/Banner';
 import { FieldRow } from '~/components/ui/FieldRow';
 import { StackScreen } from '~/components/ui/StackScreen';
 import { useSavedAreas } from '~/hooks/useAppRuntime';
@@ -17,9 +19,12 @@ export function SaveAreaScreen({ navigation, route }: ScreenProps<'SaveArea'>) {
   const describeSearch = useSearchDescription();
   const startDownload = useSavedAreas((state) => state.startDownload);
   const isDownloading = useSavedAreas((state) => state.download?.failure === null);
+  const savedArea = useSavedAreas(({ areas }) =>
+    areas.find((area) => isEqual(area.searchQuery, searchQuery)),
+  );
 
   function saveArea(name: string) {
-    startDownload({ id: String(Date.now()), name, searchQuery });
+    startDownload({ id: savedArea?.id ?? String(Date.now()), name, searchQuery });
     navigation.replace('SavedAreas');
   }
 
@@ -30,8 +35,16 @@ export function SaveAreaScreen({ navigation, route }: ScreenProps<'SaveArea'>) {
         label={formatCoordinates(searchQuery.searchCenter)}
         value={describeSearch(searchQuery)}
       />
+      {savedArea && (
+        <Banner
+          tone="accent"
+          icon="checkmark-circle-outline"
+          message={t('savedAreas.alreadySaved')}
+        />
+      )}
       <AreaNameForm
-        submitLabel={t('savedAreas.save')}
+        initialName={savedArea?.name}
+        submitLabel={savedArea ? t('savedAreas.update') : t('savedAreas.save')}
         isDisabled={isDownloading}
         onSubmit={saveArea}
       >

@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+import PQueue from 'p-queue';
 import { createStore } from 'zustand';
 
 import { getRequestFailure } from '~/cache/retryPolicy';
@@ -25,8 +27,8 @@ export interface SavedAreaState {
   /** Saves a new area or updates the one with the same ID. */
   startDownload(request: DownloadRequest): void;
   cancelDownload(): void;
-  renameArea(area: SavedArea, name: string): Promise<void>;
-  deleteArea(area: SavedArea): Promise<void>;
+  renameArea(id: string, name: string): Promise<void>;
+  deleteArea(id: string): Promise<void>;
 }
 
 interface SavedAreaStoreOptions extends DownloadDependencies {
@@ -42,9 +44,11 @@ export async function loadSavedAreaStore(options: SavedAreaStoreOptions) {
   const { savedAreaFiles, onSaved, onFailed } = options;
   const initialAreas = sortNewestFirst(await savedAreaFiles.loadAreas());
   let abortController = new AbortController();
-  let downloadPromise = Promise.resolve();
+  /** Runs the changes of one area in sequence, because each removes the files it does not use. */
+  const getChangeQueue = memoize((_id: string) => new PQueue({ concurrency: 1 }));
 
   return createStore<SavedAreaState>()((set, get) => {
+    const findArea = (id: string) => get().areas.find((area) => area.id === id);
     const getOtherAreas = (id: string) => get().areas.filter((area) => area.id !== id);
 
     function putArea(area: SavedArea) {
@@ -53,7 +57,7 @@ export async function loadSavedAreaStore(options: SavedAreaStoreOptions) {
 
     async function runDownload(request: DownloadRequest, controller: AbortController) {
       const { signal } = controller;
-      const previousArea = get().areas.find(({ id }) => id === request.id);
+      const previousArea = findArea(request.id);
 
       function updateDownload(changes: Partial<AreaDownload>) {
         const { download } = get();
@@ -79,6 +83,17 @@ export async function loadSavedAreaStore(options: SavedAreaStoreOptions) {
       }
     }
 
+    async function runRename(id: string, name: string) {
+      const area = findArea(id);
+      if (!area) throw new Error(`id must belong to a saved area, received ${id}`);
+      await savedAreaFiles.writeManifest({ ...area, name });
+      putArea({ ...area, name });
+      // Retrying a failed update would otherwise restore the old name.
+      const { download } = get();
+      if (download?.request.id !== id) return;
+      set({ download: { ...download, request: { ...download.request, name } } });
+    }
+
     return {
       areas: initialAreas,
       download: null,
@@ -87,8 +102,7 @@ export async function loadSavedAreaStore(options: SavedAreaStoreOptions) {
         abortController.abort();
         const controller = (abortController = new AbortController());
         set({ download: { request, fraction: 0, byteCount: 0, failure: null } });
-        // The previous download removes its files first, which can include this request's.
-        downloadPromise = downloadPromise.then(() => runDownload(request, controller));
+        void getChangeQueue(request.id).add(() => runDownload(request, controller));
       },
 
       cancelDownload() {
@@ -96,14 +110,11 @@ export async function loadSavedAreaStore(options: SavedAreaStoreOptions) {
         set({ download: null });
       },
 
-      async renameArea(area, name) {
-        const renamedArea = { ...area, name };
-        await savedAreaFiles.writeManifest(renamedArea);
-        putArea(renamedArea);
-      },
+      renameArea: (id, name) => getChangeQueue(id).add(() => runRename(id, name)),
 
-      async deleteArea({ id }) {
-        await savedAreaFiles.removeArea(id);
+      async deleteArea(id) {
+        if (get().download?.request.id === id) get().cancelDownload();
+        await getChangeQueue(id).add(() => savedAreaFiles.removeArea(id));
         set({ areas: getOtherAreas(id) });
       },
     };

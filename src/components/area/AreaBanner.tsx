@@ -8,7 +8,7 @@ import { useCurrentTime } from '~/hooks/useCurrentTime';
 import { useFormatters } from '~/hooks/useFormatters';
 import { useRefresh } from '~/hooks/useRefresh';
 import { useSearchDescription } from '~/hooks/useSearchDescription';
-import { formatFetchTime } from '~/lib/dates';
+import { formatDate, formatFetchTime } from '~/lib/dates';
 
 /** Says that the displayed results are saved, outdated or from another search. */
 export function AreaBanner({ result }: { result: AreaResult<unknown> }) {
@@ -29,7 +29,11 @@ export function AreaBanner({ result }: { result: AreaResult<unknown> }) {
 
   function getBannerProps() {
     if (!snapshot) return null;
-    const time = formatFetchTime(snapshot.fetchedAt, currentTime, locale);
+    // A saved area never expires, so its year matters more than its time of day.
+    const time =
+      snapshot.origin.type === 'savedArea'
+        ? formatDate(snapshot.fetchedAt, locale)
+        : formatFetchTime(snapshot.fetchedAt, currentTime, locale);
     const origin = describeOrigin(snapshot);
     if (loadState === 'offline') {
       const message = t('state.offlineBanner', { time });

@@ -1,10 +1,12 @@
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '~/components/ui/AppText';
 import { Button } from '~/components/ui/Button';
+import { Icon } from '~/components/ui/Icon';
 import { ProgressBar } from '~/components/ui/ProgressBar';
-import { useSavedAreas } from '~/hooks/useAppRuntime';
+import { useSavedAreas, useToast } from '~/hooks/useAppRuntime';
 import { useFormatters } from '~/hooks/useFormatters';
 import { formatByteCount } from '~/lib/numbers';
 
@@ -13,37 +15,51 @@ export function DownloadCard() {
   const { t } = useTranslation();
   const { locale } = useFormatters();
   const { download, startDownload, cancelDownload } = useSavedAreas((state) => state);
+  const hideToast = useToast((state) => state.hideToast);
   if (!download) return null;
   const { request, fraction, byteCount, failure } = download;
   const title = t(failure ? 'savedAreas.notSaved' : 'savedAreas.saving', { name: request.name });
+  const progress = t('savedAreas.progress', {
+    percent: Math.round(fraction * 100),
+    size: formatByteCount(byteCount, locale),
+  });
+
+  function retryDownload() {
+    hideToast();
+    startDownload(request);
+  }
 
   return (
-    <View className="gap-3 rounded-2xl border-hairline border-divider bg-surface p-4">
-      <AppText variant="bodyStrong">{title}</AppText>
-      {failure ? (
-        <AppText variant="secondary" tone="danger">
-          {t(`failure.${failure}`)}
-        </AppText>
-      ) : (
-        <ProgressBar label={title} fraction={fraction} />
-      )}
-      <View className="-mb-2 -mr-2 flex-row flex-wrap items-center justify-end gap-x-3">
-        {!failure && (
-          <AppText variant="secondary" tone="muted" isNumeric className="grow">
-            {t('savedAreas.progress', {
-              percent: Math.round(fraction * 100),
-              size: formatByteCount(byteCount, locale),
-            })}
-          </AppText>
-        )}
-        <Button variant="plain" label={t('common.cancel')} onPress={cancelDownload} />
-        {failure && (
-          <Button
-            variant="plain"
-            label={t('common.retry')}
-            onPress={() => startDownload(request)}
+    <View className="gap-4 rounded-2xl border-hairline border-divider bg-surface p-4">
+      <View className="flex-row items-center gap-3">
+        <View
+          className={clsx(
+            'size-11 items-center justify-center rounded-full',
+            failure ? 'bg-danger-soft' : 'bg-accent-soft',
+          )}
+        >
+          <Icon
+            name={failure ? 'alert-circle-outline' : 'download-outline'}
+            tone={failure ? 'danger' : 'accent'}
+            size={22}
           />
-        )}
+        </View>
+        <View className="flex-1">
+          <AppText variant="bodyStrong">{title}</AppText>
+          <AppText variant="secondary" tone="muted" isNumeric={!failure}>
+            {failure ? t(`failure.${failure}`) : progress}
+          </AppText>
+        </View>
+      </View>
+      {!failure && <ProgressBar label={title} fraction={fraction} />}
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          variant="tinted"
+          label={t('common.cancel')}
+          onPress={cancelDownload}
+          className="grow"
+        />
+        {failure && <Button label={t('common.retry')} onPress={retryDownload} className="grow" />}
       </View>
     </View>
   );

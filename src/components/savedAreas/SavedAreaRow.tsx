@@ -14,6 +14,7 @@ import { useSearchDescription } from '~/hooks/useSearchDescription';
 import { countUtf8Bytes } from '~/lib/byteCount';
 import { formatDate } from '~/lib/dates';
 import { formatByteCount } from '~/lib/numbers';
+import { getPhotoId } from '~/lib/occurrence';
 import { countMissingPhotos, type SavedArea } from '~/lib/savedArea';
 
 export function SavedAreaRow({ area, onPress }: { area: SavedArea; onPress: () => void }) {
@@ -26,7 +27,7 @@ export function SavedAreaRow({ area, onPress }: { area: SavedArea; onPress: () =
   );
   const coverProfile = area.ranking.species
     .map(({ key }) => area.profiles[key])
-    .find((profile) => profile?.photo);
+    .find((profile) => profile?.photo && getPhotoId(profile.photo) in area.imageByteCounts);
   const details = [
     t('species.count', { count: area.ranking.species.length }),
     formatByteCount(byteCount, locale),

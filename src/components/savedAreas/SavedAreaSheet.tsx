@@ -7,20 +7,25 @@ import { AppText } from '~/components/ui/AppText';
 import { Button } from '~/components/ui/Button';
 import { Sheet } from '~/components/ui/Sheet';
 import { SheetAction } from '~/components/ui/SheetAction';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useSavedAreas, useSettings, useToast } from '~/hooks/useAppRuntime';
+import { useSearchDescription } from '~/hooks/useSearchDescription';
+import { formatCoordinates } from '~/lib/coordinates';
 import type { SavedArea } from '~/lib/savedArea';
 
 export function SavedAreaSheet({ area, onClose }: { area: SavedArea; onClose: () => void }) {
   const { id, name, searchQuery } = area;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const describeSearch = useSearchDescription();
   const { download, startDownload, deleteArea } = useSavedAreas((state) => state);
   const updateSettings = useSettings((state) => state.updateSettings);
   const showToast = useToast((state) => state.showToast);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const isDownloading = download?.failure === null;
-  // An update writes this area's files when it ends, which would undo a rename or a deletion.
+  // A rename would wait for the whole update.
   const isUpdating = isDownloading && download.request.id === id;
+  useAnnouncement(isConfirmingDeletion ? t('savedAreas.deleteMessage') : null);
 
   function openArea() {
     const { searchCenter, ...criteria } = searchQuery;
@@ -41,7 +46,7 @@ export function SavedAreaSheet({ area, onClose }: { area: SavedArea; onClose: ()
 
   function confirmDeletion() {
     onClose();
-    deleteArea(area).then(
+    deleteArea(id).then(
       () => showToast({ message: t('savedAreas.deleted', { name }), tone: 'success' }),
       () => showToast({ message: t('savedAreas.notDeleted', { name }), tone: 'failure' }),
     );
@@ -63,6 +68,9 @@ export function SavedAreaSheet({ area, onClose }: { area: SavedArea; onClose: ()
         </View>
       ) : (
         <>
+          <AppText variant="secondary" tone="muted" className="-mt-1 mb-2">
+            {`${formatCoordinates(searchQuery.searchCenter)} · ${describeSearch(searchQuery)}`}
+          </AppText>
           <SheetAction icon="leaf-outline" label={t('savedAreas.open')} onPress={openArea} />
           {!isDownloading && (
             <SheetAction
@@ -72,20 +80,18 @@ export function SavedAreaSheet({ area, onClose }: { area: SavedArea; onClose: ()
             />
           )}
           {!isUpdating && (
-            <>
-              <SheetAction
-                icon="pencil-outline"
-                label={t('savedAreas.rename')}
-                onPress={openRenameScreen}
-              />
-              <SheetAction
-                isDestructive
-                icon="trash-outline"
-                label={t('savedAreas.delete')}
-                onPress={() => setIsConfirmingDeletion(true)}
-              />
-            </>
+            <SheetAction
+              icon="pencil-outline"
+              label={t('savedAreas.rename')}
+              onPress={openRenameScreen}
+            />
           )}
+          <SheetAction
+            isDestructive
+            icon="trash-outline"
+            label={t('savedAreas.delete')}
+            onPress={() => setIsConfirmingDeletion(true)}
+          />
         </>
       )}
     </Sheet>
