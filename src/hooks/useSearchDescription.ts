@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from './useFormatters';
@@ -17,7 +18,7 @@ export function useSearchDescription() {
       formatRadius(radiusMeters),
       animalGroup ? t(`animalGroup.${animalGroup}`) : t(`group.${group}`),
       months.map((month) => formatMonthName(month, locale, monthWidth)).join(', '),
-      yearRange && `${yearRange.from}–${yearRange.to}`,
+      yearRange && uniq([yearRange.from, yearRange.to]).join('–'),
       redListCategories.length > 0 && t('filters.threatenedOnly'),
       basisOfRecord.length > 0 && t('filters.observationsOnly'),
     ]

@@ -1,14 +1,16 @@
-import { uniqBy } from 'es-toolkit';
+import { isEqual, uniqBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import { useAppRuntime, useIsOnline, useSavedAreas, useSettings } from './useAppRuntime';
 import { useAreaRanking } from './useAreaRanking';
 import { DEBOUNCE_MS, useCurrentSearch } from './useCurrentSearch';
+import { useRefresh } from './useRefresh';
 import { useSection } from './useSection';
 
 import { buildSpeciesSearchQuery } from '~/cache/areaQueries';
 import { listKnownSpecies } from '~/cache/cachedSpecies';
+import { getRankedCount } from '~/lib/ranking';
 import { matchesSearchText, normalizeSearchText } from '~/lib/textSearch';
 
 const MIN_SEARCH_TEXT_LENGTH = 2;
@@ -21,6 +23,7 @@ export function useSpeciesSearch(inputText: string) {
   const isOnline = useIsOnline();
   const { searchQuery, canFetch } = useCurrentSearch();
   const { snapshot, failure: areaFailure } = useAreaRanking();
+  const { refresh } = useRefresh();
   const [knownSpecies] = useState(() => listKnownSpecies(queryClient, savedAreas));
 
   const searchText = normalizeSearchText(inputText);
@@ -31,14 +34,18 @@ export function useSpeciesSearch(inputText: string) {
     hasSearchText && canFetch && searchText === debouncedText,
   );
 
-  const countByKey = new Map(snapshot?.data.species.map(({ key, count }) => [key, count]));
+  const countedQuery = remoteSearch.data ? searchQuery : (snapshot?.searchQuery ?? searchQuery);
+  const ranking = isEqual(snapshot?.searchQuery, countedQuery) ? snapshot?.data : undefined;
   const localMatches = knownSpecies
     .filter(({ canonicalName, commonNames }) =>
       [canonicalName, ...(commonNames[nameLanguage] ?? [])].some((name) =>
         matchesSearchText(name, searchText),
       ),
     )
-    .map((species) => ({ ...species, count: countByKey.get(species.speciesKey) ?? null }));
+    .map((species) => ({
+      ...species,
+      count: ranking ? getRankedCount(ranking, species.speciesKey) : null,
+    }));
   const matches = uniqBy(
     [...(remoteSearch.data ?? []), ...localMatches],
     (match) => match.speciesKey,
@@ -56,13 +63,15 @@ export function useSpeciesSearch(inputText: string) {
   const onlineFailure = remoteSearch.failure ?? (canFetch ? null : areaFailure);
   const failure = isOnline ? onlineFailure : 'network';
   return {
+    searchText,
     hasSearchText,
     matches,
     /** The search that the counts belong to. Offline, it can be a saved area's. */
-    searchQuery: remoteSearch.data ? searchQuery : (snapshot?.searchQuery ?? searchQuery),
+    searchQuery: countedQuery,
     failure: remoteSearch.data ? null : failure,
     isSearching: !remoteSearch.data && !failure,
-    retry: remoteSearch.retry,
+    // Without a current position, the retry requests one; the stored position is never sent.
+    retry: canFetch ? remoteSearch.retry : refresh,
   };
 }
 

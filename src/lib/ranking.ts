@@ -18,3 +18,9 @@ export type DatasetContribution = z.infer<typeof datasetContributionSchema>;
 
 export const MAX_RANKED_SPECIES_COUNT = 100;
 export const MAX_RANKED_DATASET_COUNT = 50;
+
+/** Returns null for a species that can have records below the last rank. */
+export function getRankedCount({ species }: AreaRanking, speciesKey: string): number | null {
+  const isComplete = species.length < MAX_RANKED_SPECIES_COUNT;
+  return species.find(({ key }) => key === speciesKey)?.count ?? (isComplete ? 0 : null);
+}

@@ -69,6 +69,11 @@ export function countActiveFilters(filters: SearchFilters): number {
   ].filter(Boolean).length;
 }
 
+/** True when a count covers only some of the records in the circle. */
+export function isRestrictedSearch({ group, filters }: SearchQuery): boolean {
+  return group !== 'all' || countActiveFilters(filters) > 0;
+}
+
 /** Returns the next larger radius step, or undefined at the largest. */
 export function getNextRadiusStep(radiusMeters: RadiusMeters): RadiusMeters | undefined {
   return RADIUS_STEPS_METERS.find((step) => step > radiusMeters);

@@ -25,7 +25,7 @@ export function FindSpeciesScreen() {
       }
     >
       {search.hasSearchText ? (
-        <SpeciesSearchResults search={search} />
+        <SpeciesSearchResults search={search} onClearText={() => setInputText('')} />
       ) : (
         <StateMessage
           icon="birds"

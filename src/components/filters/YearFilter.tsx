@@ -1,13 +1,11 @@
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ChipGroup } from './ChipGroup';
+import { YearSlider } from './YearSlider';
 
-import { AppText } from '~/components/ui/AppText';
 import { Chip } from '~/components/ui/Chip';
-import { SteppedSlider } from '~/components/ui/SteppedSlider';
 import type { SearchFilters } from '~/lib/searchQuery';
 
 /** An earlier start would make one year narrower than 2 pt on the slider. */
@@ -76,24 +74,14 @@ export function YearFilter({ yearRange, onChange }: YearFilterProps) {
       </ChipGroup>
       {!selectedPreset &&
         sliders.map(({ label, year, getRange }) => (
-          <View key={label} className="mt-2">
-            <View aria-hidden className="flex-row justify-between">
-              <AppText variant="secondary" tone="muted">
-                {label}
-              </AppText>
-              <AppText variant="secondaryStrong" tone="accent" isNumeric>
-                {year}
-              </AppText>
-            </View>
-            <SteppedSlider
-              label={label}
-              valueText={String(year)}
-              value={year}
-              minimumValue={EARLIEST_YEAR}
-              maximumValue={currentYear}
-              onChange={(value) => changeRange(getRange(value), true)}
-            />
-          </View>
+          <YearSlider
+            key={label}
+            label={label}
+            year={year}
+            minimumYear={EARLIEST_YEAR}
+            maximumYear={currentYear}
+            onChange={(value) => changeRange(getRange(value), true)}
+          />
         ))}
     </>
   );

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { describeSpeciesCount } from '~/checklist/describeSpeciesCount';
 import { AppText } from '~/components/ui/AppText';
 import { Button } from '~/components/ui/Button';
 import { ProgressBar } from '~/components/ui/ProgressBar';
 import { Sheet } from '~/components/ui/Sheet';
 import { SheetAction } from '~/components/ui/SheetAction';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import type { AreaSnapshot } from '~/hooks/useAreaResult';
 import { useChecklistExport } from '~/hooks/useChecklistExport';
 import { useSearchDescription } from '~/hooks/useSearchDescription';
@@ -20,7 +22,8 @@ export function ExportSheet({ snapshot, onClose }: ExportSheetProps) {
   const { t } = useTranslation();
   const describeSearch = useSearchDescription();
   const { fraction, failureMessage, exportChecklist } = useChecklistExport(snapshot, onClose);
-  const speciesSummary = t('species.count', { count: snapshot.data.species.length });
+  const speciesSummary = describeSpeciesCount(snapshot.data, t);
+  useAnnouncement(failureMessage);
 
   return (
     <Sheet title={t('export.title')} onClose={onClose}>
@@ -50,7 +53,7 @@ export function ExportSheet({ snapshot, onClose }: ExportSheetProps) {
         </View>
       )}
       {failureMessage !== null && (
-        <AppText role="alert" aria-live="polite" variant="secondary" tone="danger" className="mt-2">
+        <AppText role="alert" variant="secondary" tone="danger" className="mt-2">
           {failureMessage}
         </AppText>
       )}

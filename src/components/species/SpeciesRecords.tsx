@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { MonthChart, MonthChartSkeleton } from './MonthChart';
+import { SavedSpeciesNotice } from './SavedSpeciesNotice';
 
 import { SectionStatus } from '~/components/area/SectionStatus';
 import { RecordRow, RecordRowSkeleton } from '~/components/record/RecordRow';
@@ -10,7 +11,7 @@ import { SkeletonList } from '~/components/ui/SkeletonList';
 import { useFormatters } from '~/hooks/useFormatters';
 import { useSearchDescription } from '~/hooks/useSearchDescription';
 import type { SpeciesDetail } from '~/hooks/useSpeciesDetail';
-import { countActiveFilters, type SearchQuery } from '~/lib/searchQuery';
+import { countActiveFilters, isRestrictedSearch, type SearchQuery } from '~/lib/searchQuery';
 
 interface SpeciesRecordsProps {
   detail: SpeciesDetail;
@@ -21,15 +22,21 @@ interface SpeciesRecordsProps {
 
 /** A species' count in the area, its records by month and its latest records. */
 export function SpeciesRecords({ detail, searchQuery, knownCount }: SpeciesRecordsProps) {
-  const { statistics, latestRecords } = detail;
+  const { species, statistics, latestRecords } = detail;
   const { t } = useTranslation();
   const describeSearch = useSearchDescription();
   const radius = useFormatters().formatRadius(searchQuery.radiusMeters);
   const count = statistics.data?.recordCount ?? knownCount;
   const monthCounts = statistics.data?.monthCounts;
+  // The group alone matters only when it excludes the species.
+  const showsCriteria =
+    count === 0 ? isRestrictedSearch(searchQuery) : countActiveFilters(searchQuery.filters) > 0;
 
   return (
     <>
+      {!statistics.data && statistics.failure === 'network' && (
+        <SavedSpeciesNotice speciesKey={species.speciesKey} searchQuery={searchQuery} />
+      )}
       <SectionCaption
         title={
           count === null
@@ -40,7 +47,7 @@ export function SpeciesRecords({ detail, searchQuery, knownCount }: SpeciesRecor
       {count === 0 && (
         <Banner tone="muted" icon="search-outline" message={t('species.noRecords')} />
       )}
-      {countActiveFilters(searchQuery.filters) > 0 && (
+      {showsCriteria && (
         <Banner tone="accent" icon="options-outline" message={describeSearch(searchQuery)} />
       )}
       {monthCounts?.some(Boolean) && <MonthChart monthCounts={monthCounts} />}

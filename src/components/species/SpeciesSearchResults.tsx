@@ -1,4 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SpeciesRow, SpeciesRowSkeleton } from './SpeciesRow';
@@ -10,17 +11,30 @@ import { StateMessage } from '~/components/ui/StateMessage';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useFormatters } from '~/hooks/useFormatters';
 import { useOpenSpecies } from '~/hooks/useOpenSpecies';
+import { useSearchDescription } from '~/hooks/useSearchDescription';
 import type { SpeciesSearch } from '~/hooks/useSpeciesSearch';
 import { useVisibleRange } from '~/hooks/useVisibleRange';
+import { isRestrictedSearch } from '~/lib/searchQuery';
 import { includesIndex } from '~/lib/tieGroups';
 
-export function SpeciesSearchResults({ search }: { search: SpeciesSearch }) {
-  const { matches, searchQuery, failure, isSearching, retry } = search;
+interface SpeciesSearchResultsProps {
+  search: SpeciesSearch;
+  onClearText: () => void;
+}
+
+export function SpeciesSearchResults({ search, onClearText }: SpeciesSearchResultsProps) {
+  const { searchText, matches, searchQuery, failure, isSearching, retry } = search;
   const { t } = useTranslation();
   const { formatRadius } = useFormatters();
   const { visibleRange, viewabilityProps } = useVisibleRange();
   const openSpecies = useOpenSpecies(searchQuery);
+  const describeSearch = useSearchDescription();
+  const listRef = useRef<FlashListRef<(typeof matches)[number]>>(null);
   useAnnouncement(isSearching ? null : t('species.count', { count: matches.length }));
+
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [searchText]);
 
   return (
     <>
@@ -33,14 +47,23 @@ export function SpeciesSearchResults({ search }: { search: SpeciesSearch }) {
           action={{ label: t('common.retry'), onPress: retry }}
         />
       )}
+      {searchQuery && isRestrictedSearch(searchQuery) && matches.length > 0 && (
+        <Banner
+          tone="accent"
+          icon="options-outline"
+          message={t('find.restricted', { search: describeSearch(searchQuery) })}
+        />
+      )}
       {matches.length === 0 && !isSearching ? (
         <StateMessage
           icon="search-outline"
           title={t('find.emptyTitle')}
           message={t('find.emptyMessage')}
+          actions={[{ label: t('find.searchAgain'), onPress: onClearText }]}
         />
       ) : (
         <FlashList
+          ref={listRef}
           data={matches}
           keyExtractor={({ speciesKey }) => speciesKey}
           keyboardShouldPersistTaps="handled"

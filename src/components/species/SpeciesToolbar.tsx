@@ -5,13 +5,14 @@ import { View } from 'react-native';
 
 import { ExportSheet } from './ExportSheet';
 
+import { describeSpeciesCount } from '~/checklist/describeSpeciesCount';
 import { AppText, BAR_MAX_FONT_SCALE } from '~/components/ui/AppText';
 import { IconButton } from '~/components/ui/IconButton';
 import { joinLabel } from '~/components/ui/joinLabel';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useSettings } from '~/hooks/useAppRuntime';
 import type { AreaSnapshot } from '~/hooks/useAreaResult';
-import { MAX_RANKED_SPECIES_COUNT, type AreaRanking } from '~/lib/ranking';
+import type { AreaRanking } from '~/lib/ranking';
 
 export function SpeciesToolbar({ snapshot }: { snapshot: AreaSnapshot<AreaRanking> }) {
   const { t } = useTranslation();
@@ -21,11 +22,7 @@ export function SpeciesToolbar({ snapshot }: { snapshot: AreaSnapshot<AreaRankin
   const [isExportOpen, setIsExportOpen] = useState(false);
 
   const { searchQuery, data: ranking } = snapshot;
-  const count = ranking.species.length;
-  const speciesSummary =
-    count === MAX_RANKED_SPECIES_COUNT
-      ? t('species.top', { limit: count })
-      : t('species.count', { count });
+  const speciesSummary = describeSpeciesCount(ranking, t);
   const recordSummary = t('common.recordCount', { count: ranking.totalRecordCount });
   useAnnouncement(joinLabel(speciesSummary, recordSummary));
 
