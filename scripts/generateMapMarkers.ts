@@ -1,4 +1,7 @@
-/** Writes the marker images of assets/map/. Run with `npx tsx scripts/generateMapMarkers.ts`. */
+/**
+ * Writes the marker images of assets/map/ and the preview's sprite.
+ * Run with `npx tsx scripts/generateMapMarkers.ts`.
+ */
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -22,6 +25,7 @@ interface MarkerDesign {
 }
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/map');
+const SPRITE_PATH = path.join(__dirname, '../dev/map/markerSprite.png');
 const PIXEL_RATIOS = [1, 2, 3];
 const ACCENT_COLOR = palettes.light.accent;
 
@@ -95,11 +99,21 @@ async function writeMarker({ icon, shapes, label }: MarkerDesign, pixelRatio: nu
     .toFile(path.join(OUTPUT_DIRECTORY, `${icon}${suffix}.png`));
 }
 
+/** Joins the 3x images from left to right, sorted by icon name. */
+async function writeSprite() {
+  const icons = DESIGNS.map(({ icon }) => icon).sort();
+  const imagePaths = icons.map((icon) => path.join(OUTPUT_DIRECTORY, `${icon}@3x.png`));
+  await sharp(imagePaths, { join: { across: icons.length } })
+    .png({ palette: true })
+    .toFile(SPRITE_PATH);
+}
+
 async function writeMarkers() {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   for (const design of DESIGNS) {
     for (const pixelRatio of PIXEL_RATIOS) await writeMarker(design, pixelRatio);
   }
+  await writeSprite();
 }
 
 void writeMarkers();

@@ -1,24 +1,22 @@
 import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { Image, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 import { convertCameraToRegion, getWorldUnitsPerMeter, type MapRegion } from '~/lib/map/camera';
 import { MARKER_SIZE_POINTS } from '~/lib/map/markers';
 import { getWorldSizePoints } from '~/lib/map/mercator';
-import { MARKER_IMAGES } from '~/services/map/markerImages';
 import type { MapCircle, MapViewProps } from '~/services/mapView';
 
+import { MarkerImage } from './MarkerImage';
 import { TileLayer } from './TileLayer';
 import { drawBackdrop } from './drawBackdrop';
 import { projectToScreen, transformCamera, unprojectFromScreen } from './screenProjection';
 import type { ScreenProjection } from './screenProjection';
 import { useMapGestures } from './useMapGestures';
 
-
 /** The camera is at rest when it has not moved for this long. */
 const CAMERA_IDLE_MS = 120;
 const FILL_STYLE = { position: 'absolute', width: '100%', height: '100%' } as const;
 const PASSIVE_LAYER_STYLE = { ...FILL_STYLE, pointerEvents: 'none' } as const;
-const MARKER_STYLE = { width: MARKER_SIZE_POINTS, height: MARKER_SIZE_POINTS };
 
 function CircleLayer({ circle, projection }: { circle: MapCircle; projection: ScreenProjection }) {
   const { x, y } = projectToScreen(projection, circle.center);
@@ -112,7 +110,7 @@ export function BrowserMapView(props: MapViewProps) {
                 zIndex: marker.zIndex,
               }}
             >
-              <Image source={MARKER_IMAGES[marker.icon]} style={MARKER_STYLE} />
+              <MarkerImage icon={marker.icon} />
             </Pressable>
           );
         })}

@@ -3,7 +3,6 @@ import { getWorldSizePoints, projectCoordinates } from '~/lib/map/mercator';
 
 import type { ScreenProjection } from './screenProjection';
 
-
 const BACKDROP_TONES = {
   light: { land: '#EFEEE7', park: '#D3E6CB', water: '#B5D9EC', street: '#FFFFFF' },
   dark: { land: '#1B2330', park: '#183028', water: '#12324A', street: '#2B3648' },
@@ -15,8 +14,8 @@ export type BackdropTone = keyof typeof BACKDROP_TONES;
 const GRID_ROTATION_RADIANS = 0.2;
 /** Level n has cells of 2^-n world widths: about 150 m at level 18. */
 const STREET_LEVELS = [18, 16, 14, 12, 10, 8, 6];
-const PARK_LEVELS = [15, 12, 9, 6];
-const RIVER_LEVELS = [13, 9, 5];
+const PARK_LEVELS = [15, 12, 9, 6, 4];
+const RIVER_LEVELS = [13, 9, 5, 2];
 
 /** One level's cell size in pixels, and the cell indexes and pixel origin of the drawn area. */
 interface Grid {

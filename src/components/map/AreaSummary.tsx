@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useMapSheet } from './MapSheet';
 import { MapSheetHeader } from './MapSheetHeader';
 import { MapSheetMessage } from './MapSheetMessage';
-import { TopSpeciesTile, TopSpeciesTileSkeleton } from './TopSpeciesTile';
+import { MoreSpeciesTile, TopSpeciesTile, TopSpeciesTileSkeleton } from './TopSpeciesTile';
 import { computeTileGrid, TILE_GAP } from './tileGrid';
 
 import { useAreaFailureMessage } from '~/components/area/AreaFailure';
@@ -43,24 +43,23 @@ function TopSpeciesSkeleton() {
 function TopSpecies({ snapshot }: { snapshot: AreaSnapshot<AreaRanking> }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { tileCount, tileSize } = computeTileGrid(useMapSheet().layout);
+  const { tileCount, columnCount, tileSize } = computeTileGrid(useMapSheet().layout);
   const { species, totalRecordCount } = snapshot.data;
   const rankedSpecies = useRankedSpecies(species, { firstIndex: 0, lastIndex: tileCount - 1 });
   const openSpecies = useOpenSpecies(snapshot.searchQuery);
   const title = t('map.recordsNearby', { count: totalRecordCount });
+  const openSpeciesTab = () => navigation.navigate('Tabs', { screen: 'Species' });
+  const hasFreeCell = tileCount % columnCount !== 0;
   useAnnouncement(title);
 
   return (
     <>
       <MapSheetHeader
         title={title}
-        action={{
-          label: t('map.allSpecies'),
-          onPress: () => navigation.navigate('Tabs', { screen: 'Species' }),
-        }}
+        action={{ label: t('map.allSpecies'), onPress: openSpeciesTab }}
       />
       <BottomSheetScrollView>
-        <View className="flex-row flex-wrap px-4" style={{ gap: TILE_GAP }}>
+        <View className="flex-row flex-wrap px-4" style={{ columnGap: TILE_GAP }}>
           {rankedSpecies.slice(0, tileCount).map((entry) => (
             <TopSpeciesTile
               key={entry.speciesKey}
@@ -69,6 +68,9 @@ function TopSpecies({ snapshot }: { snapshot: AreaSnapshot<AreaRanking> }) {
               onPress={openSpecies}
             />
           ))}
+          {hasFreeCell && species.length > tileCount && (
+            <MoreSpeciesTile size={tileSize} onPress={openSpeciesTab} />
+          )}
         </View>
       </BottomSheetScrollView>
     </>

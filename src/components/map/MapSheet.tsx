@@ -1,6 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useFocusEffect } from '@react-navigation/native';
-import { createContext, use, useCallback, useMemo, type ReactNode } from 'react';
+import { createContext, use, useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { BackHandler, View } from 'react-native';
 
 import { overlayStyles } from './overlayStyles';
@@ -35,6 +35,9 @@ export function MapSheet({ expandedHeight, children, ...state }: MapSheetProps) 
     [layout.collapsedSheetHeight, layout.maxSheetHeight, expandedHeight],
   );
 
+  const sheetRef = useRef<BottomSheet>(null);
+  useEffect(() => sheetRef.current?.snapToIndex(isExpanded ? 1 : 0), [isExpanded]);
+
   useFocusEffect(
     useCallback(() => {
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -47,7 +50,7 @@ export function MapSheet({ expandedHeight, children, ...state }: MapSheetProps) 
 
   return (
     <BottomSheet
-      index={isExpanded ? 1 : 0}
+      ref={sheetRef}
       onChange={(index) => onExpandedChange(index > 0)}
       snapPoints={snapPoints}
       enableDynamicSizing={false}

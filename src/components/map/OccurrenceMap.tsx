@@ -31,8 +31,7 @@ import type { SearchQuery } from '~/lib/searchQuery';
 import type { MapType, MapViewProps } from '~/services/mapView';
 import { useTheme } from '~/theme/theme';
 
-/** About 7%, as the last two digits of a hexadecimal color. */
-const CIRCLE_FILL_ALPHA = '12';
+const CIRCLE_FILL_COLOR = 'rgba(60, 207, 209, 0.08)';
 
 interface OccurrenceMapProps {
   MapView: ComponentType<MapViewProps>;
@@ -59,7 +58,6 @@ export function OccurrenceMap({ MapView, searchQuery, result, layout }: Occurren
   const clusters = useMemo(() => clusterRecords(pins.records, zoom), [pins.records, zoom]);
   const markers = useMapMarkers(searchQuery, clusters, proposedCenter);
   const sheet = useSheetSelection(clusters);
-  const circleColor = mapType === 'satellite' ? '#FFFFFF' : colors.accent;
 
   function handleMarkerPress(markerId: string) {
     const cluster = clusters.find(({ id }) => id === markerId);
@@ -97,8 +95,8 @@ export function OccurrenceMap({ MapView, searchQuery, result, layout }: Occurren
         circle={{
           center: searchCenter,
           radiusMeters,
-          strokeColor: circleColor,
-          fillColor: circleColor + CIRCLE_FILL_ALPHA,
+          strokeColor: mapType === 'satellite' ? 'white' : colors.accent,
+          fillColor: CIRCLE_FILL_COLOR,
         }}
         tileOverlay={heatmap}
         markers={markers}

@@ -1,17 +1,18 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { PhotoTile } from '~/components/photo/PhotoTile';
 import { ScientificNameText } from '~/components/species/ScientificNameText';
 import { SPECIES_THUMBNAIL_SIZE, type SpeciesItemProps } from '~/components/species/SpeciesRow';
 import { AppText, BAR_MAX_FONT_SCALE } from '~/components/ui/AppText';
+import { Icon } from '~/components/ui/Icon';
 import { Skeleton } from '~/components/ui/Skeleton';
 import { joinLabel } from '~/components/ui/joinLabel';
+import { SHEET_BODY_HEIGHT } from '~/hooks/map/useMapLayout';
 import { useFormatters } from '~/hooks/useFormatters';
 import { useSpeciesItem } from '~/hooks/useSpeciesItem';
 
-/** Two lines of caption text with the gap above them. */
-export const TILE_NAME_HEIGHT = 36;
 /** The image of a Species row, so that the Species tab finds it in the image cache. */
 const SOURCE_LAYOUT = { width: SPECIES_THUMBNAIL_SIZE, height: SPECIES_THUMBNAIL_SIZE };
 
@@ -48,8 +49,8 @@ export const TopSpeciesTile = memo(function TopSpeciesTile(
       aria-label={joinLabel(...item.labelParts)}
       disabled={!hasFinalRank}
       onPress={() => onPress(speciesKey, count)}
-      className="gap-1 active:opacity-70"
-      style={{ width: size, minHeight: size + TILE_NAME_HEIGHT }}
+      className="gap-1 pb-1 active:opacity-70"
+      style={{ width: size, minHeight: SHEET_BODY_HEIGHT }}
     >
       <PhotoTile
         photo={item.photo}
@@ -68,6 +69,29 @@ export const TopSpeciesTile = memo(function TopSpeciesTile(
     </Pressable>
   );
 });
+
+export function MoreSpeciesTile({ size, onPress }: { size: number; onPress: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('map.moreSpecies')}
+      onPress={onPress}
+      className="gap-1 active:opacity-70"
+      style={{ width: size }}
+    >
+      <View
+        className="items-center justify-center rounded-xl bg-accent-soft"
+        style={{ height: size }}
+      >
+        <Icon name="arrow-forward" size={24} />
+      </View>
+      <AppText variant="captionMedium" tone="accent" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+        {t('map.moreSpecies')}
+      </AppText>
+    </Pressable>
+  );
+}
 
 export function TopSpeciesTileSkeleton({ size }: { size: number }) {
   return (

@@ -1,11 +1,9 @@
-import { TILE_NAME_HEIGHT } from './TopSpeciesTile';
-
-import { SHEET_HEADER_HEIGHT, type MapLayout } from '~/hooks/map/useMapLayout';
+import { SHEET_BODY_HEIGHT, SHEET_HEADER_HEIGHT, type MapLayout } from '~/hooks/map/useMapLayout';
 import { MAX_CONTENT_WIDTH } from '~/hooks/useContentWidth';
 
 const PAGE_MARGIN = 16;
 export const TILE_GAP = 8;
-/** A larger tile would not fit the collapsed sheet. */
+/** A larger tile with two lines of name would not fit the collapsed sheet. */
 const MAX_TILE_SIZE = 88;
 const SPECIES_TOOLBAR_HEIGHT = 56;
 const SPECIES_ROW_HEIGHT = 80;
@@ -18,6 +16,6 @@ export function computeTileGrid({ contentHeight, mapSize }: MapLayout) {
   const tileSize = Math.floor(gridWidth / columnCount) - TILE_GAP;
   // Two rows at least, so that the sheet always has a second height to expand to.
   const rowCount = Math.max(2, Math.ceil(tileCount / columnCount));
-  const sheetHeight = SHEET_HEADER_HEIGHT + rowCount * (tileSize + TILE_NAME_HEIGHT + TILE_GAP);
+  const sheetHeight = SHEET_HEADER_HEIGHT + rowCount * SHEET_BODY_HEIGHT;
   return { tileCount, columnCount, tileSize, sheetHeight };
 }

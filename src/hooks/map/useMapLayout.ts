@@ -8,7 +8,7 @@ const BARS_HEIGHT = 168;
 /** The grabber and the title line. */
 export const SHEET_HEADER_HEIGHT = 64;
 /** One row of species tiles, or two record rows. */
-const SHEET_BODY_HEIGHT = 128;
+export const SHEET_BODY_HEIGHT = 128;
 /** Below this, the map controls would not fit above a sheet that shows its body. */
 const MIN_REGULAR_HEIGHT = 440;
 const MAX_SHEET_HEIGHT_RATIO = 0.85;
