@@ -29,13 +29,15 @@ export function usePhotoSource(photo: Photo | null | undefined, layout: PhotoLay
   const [failures, setFailures] = useState({ attemptKey, count: 0 });
   const failureCount = failures.attemptKey === attemptKey ? failures.count : 0;
 
+  const headers = services.requestHeaders.image;
   const remoteSource = photo && {
     uri: buildImageUrl(services.gbifBaseUrl, photo, {
       widthPixels: PixelRatio.getPixelSizeForLayoutSize(layout.width),
       heightPixels: PixelRatio.getPixelSizeForLayoutSize(layout.height),
       fit: layout.fit ?? 'crop',
     }),
-    headers: services.requestHeaders.image,
+    // In a browser, even empty headers make expo-image fetch the file again on every render.
+    headers: Object.keys(headers).length > 0 ? headers : undefined,
   };
   const savedSource =
     photoId && savedAreaId ? { uri: savedAreaFiles.getImageUri(savedAreaId, photoId) } : undefined;

@@ -52,7 +52,7 @@ export function PhotoTile({ photo, kingdom, sourceLayout, className, ...layout }
           accessibilityLabel=""
           source={source}
           placeholder={savedSource}
-          key={getPhotoId(photo)}
+          recyclingKey={getPhotoId(photo)}
           contentFit={contentFit}
           placeholderContentFit={contentFit}
           transition={FADE_IN_MS}
