@@ -47,7 +47,8 @@ export async function collectChecklistRows(
   async function lookUpSpecies<TData>(buildQuery: LookupQueryBuilder<TData>, key: string) {
     if (savedKeys.has(key)) return undefined;
     try {
-      return await observeQuery(queryClient, buildQuery(gbifClient, key), signal);
+      const query = buildQuery(gbifClient, key, { isBackground: true });
+      return await observeQuery(queryClient, query, signal);
     } catch (error) {
       if (getErrorKind(error) === 'notFound') return undefined;
       throw error;

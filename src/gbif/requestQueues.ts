@@ -1,13 +1,20 @@
 import PQueue from 'p-queue';
 
-export type QueueName = 'facetSearch' | 'search' | 'lookup' | 'image';
+export type QueueName = 'facetSearch' | 'search' | 'vernacularNames' | 'taxon' | 'lookup' | 'image';
 
+/** The times below are the benchmark's, for the first screen of Species at 750 kbit/s. */
 export function createRequestQueues() {
   const queues: Record<QueueName, PQueue> = {
     // Facets are the most expensive searches, and GBIF limits all installations together.
     facetSearch: new PQueue({ concurrency: 2 }),
-    // Eight requests cover the species rows of one phone screen in a single round trip.
+    // Eight requests cover the rows of one screen in a single round trip. Four take 0.4 s longer.
     search: new PQueue({ concurrency: 8 }),
+    // Names are twice the size of a profile. Held back, they let the profiles finish first and
+    // then fill the round trip of the thumbnails: 3.3 s with 3, 3.9 s with 2, 3.5 s with 4 or 8.
+    vernacularNames: new PQueue({ concurrency: 3 }),
+    // A taxon is under 1 KB, so round trips dominate. A tie of 100 species takes three of them:
+    // 4.3 s less than with 8, and 0.4 s more than with 50.
+    taxon: new PQueue({ concurrency: 34 }),
     lookup: new PQueue({ concurrency: 8 }),
     // GBIF asks bulk image downloads to use few connections.
     image: new PQueue({ concurrency: 2 }),

@@ -36,7 +36,7 @@ export async function fetchSpeciesTaxon(
 ): Promise<SpeciesTaxon> {
   const path = buildSpeciesPath(speciesKey);
   return convertToTaxon(
-    await fetchJson(client, { queueName: 'lookup', path }, nameUsageSchema, options),
+    await fetchJson(client, { queueName: 'taxon', path }, nameUsageSchema, options),
   );
 }
 
@@ -81,12 +81,14 @@ export async function fetchCommonNames(
   options: RequestOptions,
 ): Promise<CommonNames> {
   const path = `${buildSpeciesPath(speciesKey)}/vernacularNames`;
+  // A bulk download has no thumbnails to overlap with, so the narrow queue would only slow it.
+  const queueName = options.isBackground ? 'lookup' : 'vernacularNames';
   const entries: z.infer<typeof vernacularNamesSchema> = [];
   for (let offset = 0; ; offset += VERNACULAR_NAME_PAGE_SIZE) {
     const parameters = { offset, limit: VERNACULAR_NAME_PAGE_SIZE };
     const { results, endOfRecords } = await fetchJson(
       client,
-      { queueName: 'lookup', path, parameters },
+      { queueName, path, parameters },
       vernacularNamePageSchema,
       options,
     );

@@ -6,7 +6,7 @@ import type { GbifClient } from '~/gbif/client';
 import { getErrorKind } from '~/gbif/errors';
 import { fetchImageBytes } from '~/gbif/images';
 import { fetchAreaRanking } from '~/gbif/ranking';
-import { fetchSpeciesProfile, fetchSpeciesTaxon } from '~/gbif/species';
+import { fetchCommonNames, fetchSpeciesProfile, fetchSpeciesTaxon } from '~/gbif/species';
 
 const PHOTO = { occurrenceKey: 1, mediaHash: '0'.repeat(32), creator: null, license: null };
 const IMAGE_SIZE = { widthPixels: 10, heightPixels: 10, fit: 'crop' } as const;
@@ -128,12 +128,18 @@ describe('queues', () => {
   test.each<[string, number, (client: GbifClient) => Promise<unknown>]>([
     ['facet searches', 2, (client) => fetchAreaRanking(client, QUERY, OPTIONS)],
     ['record searches', 8, (client) => fetchSpeciesProfile(client, SPARROW_KEY, OPTIONS)],
-    ['look-ups', 8, (client) => fetchSpeciesTaxon(client, SPARROW_KEY, OPTIONS)],
+    ['name requests', 3, (client) => fetchCommonNames(client, SPARROW_KEY, OPTIONS)],
+    [
+      'background name requests',
+      8,
+      (client) => fetchCommonNames(client, SPARROW_KEY, { ...OPTIONS, isBackground: true }),
+    ],
+    ['taxon look-ups', 34, (client) => fetchSpeciesTaxon(client, SPARROW_KEY, OPTIONS)],
     ['image downloads', 2, (client) => fetchImageBytes(client, PHOTO, IMAGE_SIZE, OPTIONS)],
   ])('%s run %i at a time', async (_, expectedCount, startRequest) => {
     const { gbif, client } = createTestClient();
     gbif.addFault({ type: 'hang' });
-    range(20).forEach(() => startRequest(client));
+    range(50).forEach(() => startRequest(client));
     await jest.advanceTimersByTimeAsync(1_000);
     expect(gbif.requests).toHaveLength(expectedCount);
   });
