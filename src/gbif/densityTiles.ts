@@ -4,7 +4,7 @@ import { BACKBONE_CHECKLIST_KEY, getTaxonKeys } from './searchParameters';
 import type { RecordSelection } from '~/lib/map/pins';
 
 /** 'circles' are translucent in the image itself, for a map that cannot fade an overlay. */
-export type DensityTileStyle = 'hexagons' | 'circles';
+type DensityTileStyle = 'hexagons' | 'circles';
 
 export const MAX_DENSITY_TILE_ZOOM = 16;
 /** The colors of both styles, from the fewest records to the most. */

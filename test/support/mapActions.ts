@@ -23,8 +23,9 @@ export async function dispatchMapEvent(eventName: string, nativeEvent = {}) {
   await advanceTime();
 }
 
-export function layOutMapTab() {
-  fireEvent(screen.getByTestId('map-content'), 'layout', { nativeEvent: { layout: CONTENT_SIZE } });
+export function layOutMapTab({ height = CONTENT_SIZE.height } = {}) {
+  const layout = { ...CONTENT_SIZE, height };
+  fireEvent(screen.getByTestId('map-content'), 'layout', { nativeEvent: { layout } });
 }
 
 /** Renders the app on its Map tab, lays it out and reports the native map as ready. */

@@ -57,6 +57,8 @@ export function MapSheet({ expandedHeight, children, ...state }: MapSheetProps) 
       animateOnMount={false}
       // The default makes the sheet one accessibility element and hides its controls on iOS.
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       handleComponent={null}
       backgroundComponent={null}
     >

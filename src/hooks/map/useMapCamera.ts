@@ -17,7 +17,10 @@ import type { SearchQuery } from '~/lib/searchQuery';
 /** A new fix within this share of the radius leaves the map where the user has moved it. */
 const REFIT_DISTANCE_RATIO = 0.1;
 
-/** Fits the search circle at first, and again for another radius, center or focused species. */
+/**
+ * Fits the search circle at first, and again for another radius, center or focused species. A
+ * banner that changes the map's height refits it only until the user has moved the map.
+ */
 export function useMapCamera(
   { searchCenter, radiusMeters }: SearchQuery,
   speciesKey: string | null,
@@ -29,19 +32,22 @@ export function useMapCamera(
     isMeasured ? convertCameraToRegion(camera, mapSize) : null;
   const [command, setCommand] = useState(fittedCamera);
   const [region, setRegion] = useState(predictRegion(fittedCamera));
+  const [hasUserMoved, setHasUserMoved] = useState(false);
   const currentCamera = region ? convertRegionToCamera(region, mapSize.width) : command;
 
   function moveCamera(camera: MapCamera) {
     setCommand(camera);
     setRegion(predictRegion(camera));
+    setHasUserMoved(camera !== fittedCamera);
   }
 
-  const fit = { searchCenter, radiusMeters, speciesKey, isMeasured };
+  const fit = { searchCenter, radiusMeters, speciesKey, isMeasured, mapHeight: mapSize.height };
   const [lastFit, setLastFit] = useState(fit);
   const centerShiftMeters = computeDistanceMeters(lastFit.searchCenter, searchCenter);
   const needsFit =
     radiusMeters !== lastFit.radiusMeters ||
     isMeasured !== lastFit.isMeasured ||
+    (mapSize.height !== lastFit.mapHeight && !hasUserMoved) ||
     centerShiftMeters > radiusMeters * REFIT_DISTANCE_RATIO ||
     (speciesKey !== null && speciesKey !== lastFit.speciesKey);
   if (needsFit) moveCamera(fittedCamera);
@@ -61,9 +67,9 @@ export function useMapCamera(
     currentCamera,
     moveCamera,
     recenter: () => moveCamera(fittedCamera),
-    handleRegionChange: (reportedRegion: MapRegion) =>
-      setRegion((current) =>
-        current && isSameRegion(current, reportedRegion) ? current : reportedRegion,
-      ),
+    handleRegionChange(reportedRegion: MapRegion, isGesture: boolean) {
+      if (isGesture) setHasUserMoved(true);
+      if (!region || !isSameRegion(region, reportedRegion)) setRegion(reportedRegion);
+    },
   };
 }

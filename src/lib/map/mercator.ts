@@ -3,7 +3,7 @@ import { clamp } from 'es-toolkit';
 import { convertToRadians, type Coordinates } from '~/lib/coordinates';
 
 /** A Web Mercator position. The world spans 0 to 1 from west to east and from north to south. */
-export interface WorldPoint {
+interface WorldPoint {
   x: number;
   y: number;
 }
