@@ -5,16 +5,13 @@ import { mapValues } from 'es-toolkit';
 import { createInstance, type ResourceKey } from 'i18next';
 
 import de from './locales/de.json';
-import enCore from './locales/en.json';
-import enMap from './locales/en.map.json';
+import en from './locales/en.json';
 import es from './locales/es.json';
 import fr from './locales/fr.json';
 import nl from './locales/nl.json';
 import pt from './locales/pt.json';
 
 import type { AppLanguage } from '~/lib/appLanguages';
-
-const en = { ...enCore, ...enMap };
 
 const TRANSLATIONS: Record<AppLanguage, ResourceKey> = { de, en, es, fr, nl, pt };
 
