@@ -1,5 +1,7 @@
 import { infiniteQueryOptions, queryOptions, skipToken } from '@tanstack/react-query';
 
+import type { CachedSearch } from './cachedSearches';
+
 import type { GbifClient } from '~/gbif/client';
 import { fetchNewestOccurrences, type OccurrencePage } from '~/gbif/newestOccurrences';
 import { fetchAreaRanking, fetchDatasetContribution, fetchSpeciesStatistics } from '~/gbif/ranking';
@@ -75,18 +77,26 @@ function fetchGalleryPage(
   return fetchNewestOccurrences(client, request, cursor, { signal });
 }
 
-/** The first page alone, for a saved area. It leaves the pages on the Gallery tab untouched. */
 export const buildFirstGalleryPageQuery = defineAreaQuery(
   'firstGalleryPage',
   ({ client, searchQuery, signal }) => fetchGalleryPage(client, searchQuery, null, signal),
 );
 
-export function buildGalleryQuery(client: GbifClient, searchQuery: SearchQuery | null) {
+/**
+ * The pages that follow `firstPage`, loaded by fetchNextPage() alone. A refetch would download all
+ * of them again in sequence, so a refresh replaces the first page, whose fetch time is in this key.
+ */
+export function buildLaterGalleryPagesQuery(
+  client: GbifClient,
+  firstPage: CachedSearch<OccurrencePage> | null,
+) {
   return infiniteQueryOptions({
-    queryKey: ['gallery', searchQuery],
-    initialPageParam: null as OccurrencePage['nextCursor'],
-    queryFn: searchQuery
-      ? ({ pageParam, signal }) => fetchGalleryPage(client, searchQuery, pageParam, signal)
+    queryKey: ['laterGalleryPages', firstPage?.searchQuery, firstPage?.fetchedAt],
+    enabled: false,
+    initialPageParam: firstPage?.data.nextCursor ?? null,
+    queryFn: firstPage
+      ? ({ pageParam, signal }) =>
+          fetchGalleryPage(client, firstPage.searchQuery, pageParam, signal)
       : skipToken,
     getNextPageParam: (lastPage: OccurrencePage) => lastPage.nextCursor,
   });

@@ -1,4 +1,4 @@
-import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
+import type { Query, QueryClient } from '@tanstack/react-query';
 import { isEqual } from 'es-toolkit';
 
 import { searchQuerySchema, type SearchQuery } from '~/lib/searchQuery';
@@ -19,16 +19,6 @@ export function listCachedSearches<TData>(
     const fetchedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt;
     return searchQuery && data && fetchedAt ? { searchQuery, data, fetchedAt } : [];
   });
-}
-
-/** Drops all gallery pages but the first, because a refetch requests every page again in sequence. */
-export function truncateGallery(queryClient: QueryClient, searchQuery: SearchQuery) {
-  const queryKey = ['gallery', searchQuery];
-  queryClient.setQueryData<InfiniteData<unknown>>(
-    queryKey,
-    (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
-    { updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt },
-  );
 }
 
 /** Marks the results of `searchQuery` and all failed queries stale, and refetches the visible ones. */

@@ -23,7 +23,8 @@ function createPagedSchema(pageSchema: z.ZodType) {
 /** Data schemas by query kind, the first element of a query key. Other kinds stay in memory. */
 export const PERSISTED_SCHEMAS = new Map<unknown, z.ZodType>([
   ['ranking', areaRankingSchema],
-  ['gallery', createPagedSchema(occurrencePageSchema)],
+  ['firstGalleryPage', occurrencePageSchema],
+  ['laterGalleryPages', createPagedSchema(occurrencePageSchema)],
   ['pins', createPagedSchema(pinPageSchema)],
   ['speciesStatistics', speciesStatisticsSchema],
   ['speciesPhotos', z.array(z.object({ photo: photoSchema, isNearby: z.boolean() }))],

@@ -1,48 +1,54 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { onlineManager, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useCallback, useEffect, useMemo } from 'react';
 
 import { useAppRuntime } from './useAppRuntime';
 import { useAreaResult } from './useAreaResult';
 import { useCurrentSearch } from './useCurrentSearch';
 
-import { buildGalleryQuery } from '~/cache/areaQueries';
+import { buildFirstGalleryPageQuery, buildLaterGalleryPagesQuery } from '~/cache/areaQueries';
 import { getRequestFailure } from '~/cache/retryPolicy';
-import type { OccurrenceRecord } from '~/lib/occurrence';
+import type { OccurrencePage } from '~/gbif/newestOccurrences';
 
-export interface GalleryData {
-  pages: { records: OccurrenceRecord[] }[];
-}
-
+/** The first page decides the tab's load state. A later page reports its failure separately. */
 export function useGallery() {
   const { gbifClient } = useAppRuntime();
   const search = useCurrentSearch();
-  const {
-    data,
-    dataUpdatedAt,
-    error,
-    isFetchNextPageError,
-    isFetching,
-    hasNextPage,
-    fetchNextPage,
-  } = useInfiniteQuery({
-    ...buildGalleryQuery(gbifClient, search.searchQuery),
+  const firstPageQuery = useQuery({
+    ...buildFirstGalleryPageQuery(gbifClient, search.searchQuery),
     enabled: search.canFetch,
   });
-  const result = useAreaResult<GalleryData>({
+  const result = useAreaResult<OccurrencePage>({
     tab: 'Gallery',
-    kind: 'gallery',
+    kind: 'firstGalleryPage',
     search,
-    // A failed next page is reported below the grid and leaves the tab's load state alone.
-    query: { data, dataUpdatedAt, error: isFetchNextPageError ? null : error },
-    selectSavedData: (area) => ({ pages: [{ records: area.galleryRecords }] }),
-    isDataEmpty: ({ pages }) => pages.every(({ records }) => records.length === 0),
+    query: firstPageQuery,
+    selectSavedData: (area) => ({ records: area.galleryRecords, nextCursor: null }),
+    isDataEmpty: ({ records }) => records.length === 0,
   });
+  const { snapshot } = result;
+  const { data, error, isFetching, fetchNextPage } = useInfiniteQuery(
+    buildLaterGalleryPagesQuery(gbifClient, snapshot),
+  );
 
-  return {
-    result,
-    hasNextPage: hasNextPage && search.canFetch,
-    nextPageFailure: isFetchNextPageError && !isFetching ? getRequestFailure(error) : null,
-    loadNextPage: () => void fetchNextPage({ cancelRefetch: false }),
-  };
+  const firstRecords = snapshot?.data.records;
+  const records = useMemo(
+    () => [...(firstRecords ?? []), ...(data?.pages.flatMap((page) => page.records) ?? [])],
+    [firstRecords, data],
+  );
+  const lastPage = data?.pages.at(-1) ?? snapshot?.data;
+  const hasNextPage =
+    search.canFetch && snapshot?.origin.type === 'exact' && Boolean(lastPage?.nextCursor);
+  const nextPageFailure = hasNextPage && error && !isFetching ? getRequestFailure(error) : null;
+  const loadNextPage = useCallback(
+    () => void fetchNextPage({ cancelRefetch: false }),
+    [fetchNextPage],
+  );
+
+  useEffect(() => {
+    if (nextPageFailure) return onlineManager.subscribe((isOnline) => isOnline && loadNextPage());
+  }, [nextPageFailure, loadNextPage]);
+
+  return { result, records, hasNextPage, nextPageFailure, loadNextPage };
 }
 
 export type Gallery = ReturnType<typeof useGallery>;

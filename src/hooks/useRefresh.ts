@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useAppRuntime } from './useAppRuntime';
 
-import { invalidateSearch, truncateGallery } from '~/cache/cachedSearches';
+import { invalidateSearch } from '~/cache/cachedSearches';
 import { buildSearchQuery } from '~/stores/currentSearch';
 
 /**
@@ -10,7 +10,7 @@ import { buildSearchQuery } from '~/stores/currentSearch';
  * set, and when there is no valid fix.
  */
 export function useRefresh({ relocates = false } = {}) {
-  const { queryClient, settingsStore, locationStore, networkStore } = useAppRuntime();
+  const { queryClient, settingsStore, locationStore } = useAppRuntime();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refresh() {
@@ -20,10 +20,7 @@ export function useRefresh({ relocates = false } = {}) {
     if (usesDevicePosition && (relocates || !fix || failure)) await locate();
 
     const searchQuery = buildSearchQuery(settingsStore.getState(), locationStore.getState());
-    if (searchQuery) {
-      if (networkStore.getState().isOnline) truncateGallery(queryClient, searchQuery);
-      await invalidateSearch(queryClient, searchQuery);
-    }
+    if (searchQuery) await invalidateSearch(queryClient, searchQuery);
     setIsRefreshing(false);
   }
 

@@ -7,11 +7,11 @@ export function GalleryScreen() {
   const gallery = useGallery();
   return (
     <AreaContent result={gallery.result} skeleton={<GalleryGridSkeleton />}>
-      {({ data, searchQuery }) =>
+      {({ searchQuery }) =>
         gallery.result.isEmpty ? (
           <EmptyArea searchQuery={searchQuery} subject="photos" />
         ) : (
-          <GalleryGrid data={data} gallery={gallery} />
+          <GalleryGrid gallery={gallery} />
         )
       }
     </AreaContent>

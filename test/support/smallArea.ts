@@ -77,14 +77,12 @@ export function createRankedArea(entries: [canonicalName: string, count: number]
   };
 }
 
-/** Photo records of the default species, one a day backwards from 30 September 2026. */
+/** Photo records of the default species, on days 25, 15 and 5 of September 2026 and earlier. */
 export function createPhotoArea(recordCount: number) {
   return {
-    occurrences: range(recordCount).map((index) =>
-      buildOccurrence({
-        eventDate: new Date(Date.UTC(2026, 8, 30 - index)).toISOString().slice(0, 10),
-        media: [buildMedia()],
-      }),
-    ),
+    occurrences: range(recordCount).map((index) => {
+      const date = new Date(Date.UTC(2026, 8 - Math.floor(index / 3), 25 - (index % 3) * 10));
+      return buildOccurrence({ eventDate: date.toISOString().slice(0, 10), media: [buildMedia()] });
+    }),
   };
 }
