@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useReducer } from 'react';
 
 import { useAppRuntime, useIsOnline, useSavedAreas } from './useAppRuntime';
 import type { CurrentSearch } from './useCurrentSearch';
@@ -45,14 +45,33 @@ interface AreaResultOptions<TData> {
   isDataEmpty: (data: TData) => boolean;
 }
 
+/** A fallback is read from the cache without an observer, so nothing else reports its expiry. */
+function useRenderOnRemoval(kind: string) {
+  const queryCache = useAppRuntime().queryClient.getQueryCache();
+  const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  useEffect(
+    () =>
+      queryCache.subscribe(({ type, query }) => {
+        if (type === 'removed' && query.queryKey[0] === kind) requestRender();
+      }),
+    [queryCache, kind],
+  );
+}
+
 /** Combines a tab's query with the location, the network status and the offline fallbacks. */
 export function useAreaResult<TData>(options: AreaResultOptions<TData>): AreaResult<TData> {
   const { tab, kind, search, query, selectSavedData, isDataEmpty } = options;
-  const { searchQuery, locationFailure, isAwaitingFix } = search;
+  const { searchQuery, isAwaitingFix, hasCurrentCenter, isDebouncing } = search;
   const { queryClient, loadStateStore } = useAppRuntime();
   const savedAreas = useSavedAreas((state) => state.areas);
   const isOnline = useIsOnline();
-  const requestFailure = query.error && getRequestFailure(query.error);
+  useRenderOnRemoval(kind);
+
+  // A search without data that is about to be sent is loading, whatever failed before it.
+  const needsRequest = hasCurrentCenter && query.data === undefined;
+  const locationFailure = needsRequest ? null : search.locationFailure;
+  const error = needsRequest && isDebouncing ? null : query.error;
+  const requestFailure = error && getRequestFailure(error);
 
   function selectSnapshot(): AreaSnapshot<TData> | null {
     if (!searchQuery) return null;

@@ -49,12 +49,15 @@ export function useCurrentSearch() {
   const failure = useLocation((state) => state.failure);
   const locationFailure = hasManualCenter ? null : failure;
   const hasCurrentCenter = hasManualCenter || hasFix;
+  const isDebouncing = criteria !== debouncedCriteria;
 
   return {
     searchQuery,
     locationFailure,
+    hasCurrentCenter,
+    isDebouncing,
     isAwaitingFix: !hasCurrentCenter && locationFailure === null,
-    canFetch: isFocused && hasCurrentCenter && criteria === debouncedCriteria,
+    canFetch: isFocused && hasCurrentCenter && !isDebouncing,
   };
 }
 

@@ -2,7 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { useAppRuntime, useLocation, useSettings } from './useAppRuntime';
+import { useAppRuntime, useIsOnline, useLocation, useSettings } from './useAppRuntime';
 
 import { resolveLocale } from '~/lib/appLanguages';
 
@@ -14,13 +14,14 @@ export function useDeviceEvents() {
   const { services, resultCache, networkStore, locationStore, i18n } = useAppRuntime();
   const isPermissionGranted = useLocation((state) => state.permission === 'granted');
   const usesDevicePosition = useSettings((state) => state.manualSearchCenter === null);
+  const isOnline = useIsOnline();
   const appLanguage = useSettings((state) => state.appLanguage);
 
   useEffect(
     () =>
-      services.network.subscribe((isOnline) => {
-        networkStore.setState({ isOnline });
-        onlineManager.setOnline(isOnline);
+      services.network.subscribe((isConnected) => {
+        networkStore.setState({ isOnline: isConnected });
+        onlineManager.setOnline(isConnected);
       }),
     [services, networkStore],
   );
@@ -28,6 +29,12 @@ export function useDeviceEvents() {
   useEffect(() => {
     if (isPermissionGranted && usesDevicePosition) void locationStore.getState().locateIfOutdated();
   }, [isPermissionGranted, usesDevicePosition, locationStore]);
+
+  // A tab cannot reload without a fix, and one that failed offline often needs the network.
+  useEffect(() => {
+    const { failure, locate } = locationStore.getState();
+    if (isOnline && usesDevicePosition && failure) void locate();
+  }, [isOnline, usesDevicePosition, locationStore]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', async (status) => {

@@ -18,10 +18,10 @@ export function LocationPermissionScreen() {
   const insets = useSafeAreaInsets();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const { openSystemSettings } = useDeviceActions();
-  const { permission, hasRequestedPermission, requestPermission } = useLocation((state) => state);
+  const { permission, wasPromptRefused, requestPermission } = useLocation((state) => state);
   const isDenied = permission === 'denied';
   // An expired "Allow once" reads as denied although the prompt still works, so it is tried first.
-  const canRequest = !isDenied || !hasRequestedPermission;
+  const canRequest = !isDenied || !wasPromptRefused;
   useAnnouncement(isDenied ? t('permission.deniedTitle') : null);
 
   return (

@@ -12,12 +12,12 @@ const MAX_FIX_AGE_MS = 10 * 60_000;
 
 export interface LocationState {
   permission: LocationPermission;
-  /** True once the system prompt has been requested since start-up. */
-  hasRequestedPermission: boolean;
+  /** True once the system prompt has been requested and has not granted the permission. */
+  wasPromptRefused: boolean;
   isLocating: boolean;
   failure: LocationFailure | null;
   fix: (LocationFix & { fixedAt: number }) | null;
-  /** The rounded position of an earlier launch. It selects cached results and is never sent. */
+  /** The rounded position of an earlier launch. It selects cached results and starts no search. */
   lastPosition: Coordinates | null;
   checkPermission(): Promise<void>;
   requestPermission(): Promise<void>;
@@ -54,14 +54,14 @@ export async function loadLocationStore({ location, keyValueStorage }: Services)
 
   return createStore<LocationState>()((set, get) => {
     function setPermission(permission: LocationPermission) {
-      if (permission === 'granted') return set({ permission });
+      if (permission === 'granted') return set({ permission, wasPromptRefused: false });
       latestAttemptId += 1;
       set({ permission, fix: null, isLocating: false, failure: null });
     }
 
     return {
       permission: initialPermission,
-      hasRequestedPermission: false,
+      wasPromptRefused: false,
       isLocating: false,
       failure: null,
       fix: null,
@@ -72,8 +72,9 @@ export async function loadLocationStore({ location, keyValueStorage }: Services)
       },
 
       async requestPermission() {
-        setPermission(await location.requestPermission().catch(() => 'denied' as const));
-        set({ hasRequestedPermission: true });
+        const permission = await location.requestPermission().catch(() => 'denied' as const);
+        set({ wasPromptRefused: permission !== 'granted' });
+        setPermission(permission);
       },
 
       async locate() {
