@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
 
 import { getRequestFailure } from '~/cache/retryPolicy';
 import type { RequestFailure } from '~/lib/loadState';
@@ -7,15 +7,25 @@ import type { RequestFailure } from '~/lib/loadState';
 export interface Section<TData> {
   data: TData | undefined;
   failure: RequestFailure | null;
+  /** Repeats every failed request of the screen, because one outage usually fails them all. */
   retry: () => void;
 }
 
-/** Loads one part of a screen, which fails and retries independently of the others. */
+/** Loads one part of a screen, which fails independently of the others. */
 export function useSection<TData>(
   options: UseQueryOptions<TData>,
   isEnabled = true,
 ): Section<TData> {
   const isFocused = useIsFocused();
-  const { data, error, refetch } = useQuery({ ...options, enabled: isEnabled && isFocused });
-  return { data, failure: error && getRequestFailure(error), retry: () => void refetch() };
+  const queryClient = useQueryClient();
+  const { data, error } = useQuery({ ...options, enabled: isEnabled && isFocused });
+  return {
+    data,
+    failure: error && getRequestFailure(error),
+    retry: () =>
+      void queryClient.refetchQueries(
+        { type: 'active', predicate: ({ state }) => state.status === 'error' },
+        { cancelRefetch: false },
+      ),
+  };
 }

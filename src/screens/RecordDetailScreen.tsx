@@ -31,13 +31,14 @@ export function RecordDetailScreen({ route }: ScreenProps<'RecordDetail'>) {
   // Without its title, the dataset's key still identifies it.
   const citation = buildCitation(record, dataset?.title ?? record.datasetKey);
   const doiUrl = dataset?.doi && buildDoiUrl(dataset.doi);
+  const sharedText = [citation, pageUrl, doiUrl].filter(Boolean).join('\n');
 
   return (
     <PhotoScreen
       title={commonName ?? record.speciesName ?? scientificName}
       photos={record.photos.map((photo) => ({ photo }))}
       kingdom={record.kingdom}
-      onShare={() => shareText([citation, pageUrl, doiUrl].filter(Boolean).join('\n'))}
+      onShare={isLoadingDataset ? null : () => shareText(sharedText)}
     >
       <Row
         aria-label={

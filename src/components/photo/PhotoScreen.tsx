@@ -26,7 +26,8 @@ interface PhotoScreenProps {
   /** Undefined while the photos load. */
   photos: LabelledPhoto[] | undefined;
   kingdom: string | null | undefined;
-  onShare: () => void;
+  /** Null while the text to share is still loading. */
+  onShare: (() => void) | null;
   children: ReactNode;
 }
 
@@ -85,7 +86,8 @@ export function PhotoScreen({ title, photos, kingdom, onShare, children }: Photo
             variant={buttonVariant}
             icon="share-outline"
             label={t('common.share')}
-            onPress={onShare}
+            isBusy={onShare === null}
+            onPress={() => onShare?.()}
           />
         </ContentColumn>
       </View>
