@@ -2,7 +2,7 @@ import {
   experimental_createQueryPersister,
   type PersistedQuery,
 } from '@tanstack/query-persist-client-core';
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { hashKey, QueryClient, type Query } from '@tanstack/react-query';
 
 import { createBoundedStorage } from './boundedStorage';
 import { CACHE_FORMAT_VERSION, PERSISTED_SCHEMAS } from './persistedSchemas';
@@ -16,8 +16,17 @@ const MAX_BYTE_COUNT = 4_000_000;
 const PERSISTER_PREFIX = 'cache';
 const ROW_KEY_PREFIX = `${PERSISTER_PREFIX}-`;
 
+/** A fetch time far in the future means that the clock was corrected, so the age is unknown. */
+function isOutdated(fetchedAt: number): boolean {
+  return Math.abs(Date.now() - fetchedAt) > MAX_AGE_MS;
+}
+
+/** The persister deletes a row for which this throws. */
 function parseRow(value: string): PersistedQuery {
   const row: PersistedQuery = JSON.parse(value);
+  if (hashKey(row.queryKey) !== row.queryHash || isOutdated(row.state.dataUpdatedAt)) {
+    throw new Error(`Cache row ${row.queryHash} has an invalid queryKey or dataUpdatedAt`);
+  }
   if (!PERSISTED_SCHEMAS.get(row.queryKey[0])?.safeParse(row.state.data).success) {
     throw new Error(`Cache row ${row.queryHash} does not match the schema of its query kind`);
   }
@@ -92,7 +101,7 @@ export function createResultCache(keyValueStorage: KeyValueStorage) {
 
     removeExpiredEntries() {
       const isExpired = ({ state }: Query) =>
-        state.data !== undefined && Date.now() - state.dataUpdatedAt > MAX_AGE_MS;
+        state.data !== undefined && isOutdated(state.dataUpdatedAt);
       for (const query of queryCache.findAll({ predicate: isExpired })) {
         storage.removeItem(getRowKey(query));
       }

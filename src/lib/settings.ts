@@ -36,5 +36,7 @@ export type Settings = z.infer<ReturnType<typeof createSettingsSchema>>;
 
 /** Replaces each missing or invalid field with its default and keeps the other fields. */
 export function parseSettings(fields: Record<string, unknown>, locale: DeviceLocale): Settings {
-  return createSettingsSchema(locale).parse(fields);
+  const settings = createSettingsSchema(locale).parse(fields);
+  if (settings.group === 'animals') return settings;
+  return { ...settings, filters: { ...settings.filters, animalGroup: null } };
 }
