@@ -19,11 +19,12 @@ function useCellSize() {
   return { width: size, height: size };
 }
 
-function GalleryCell({ record }: { record: OccurrenceRecord }) {
+function GalleryCell({ record, shouldLoad }: { record: OccurrenceRecord; shouldLoad: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const cellSize = useCellSize();
   const { scientificName, date } = useRecordText(record, 'short');
+  const photo = shouldLoad ? (record.photos[0] ?? null) : undefined;
   return (
     <Pressable
       testID="gallery-item"
@@ -32,17 +33,23 @@ function GalleryCell({ record }: { record: OccurrenceRecord }) {
       onPress={() => navigation.navigate('RecordDetail', { record })}
       className="active:opacity-70"
     >
-      <PhotoTile photo={record.photos[0] ?? null} kingdom={record.kingdom} {...cellSize} />
+      <PhotoTile photo={photo} kingdom={record.kingdom} {...cellSize} />
     </Pressable>
   );
 }
 
-export function GalleryPhotoRow({ records }: { records: OccurrenceRecord[] }) {
+interface GalleryPhotoRowProps {
+  records: OccurrenceRecord[];
+  /** False for a row below the viewport, which then requests no photo. */
+  shouldLoad: boolean;
+}
+
+export function GalleryPhotoRow({ records, shouldLoad }: GalleryPhotoRowProps) {
   return (
     <View style={ROW_STYLE}>
       {records.map((record, columnIndex) => (
         // Keyed by column, so that the list recycles the cells with their row.
-        <GalleryCell key={columnIndex} record={record} />
+        <GalleryCell key={columnIndex} record={record} shouldLoad={shouldLoad} />
       ))}
     </View>
   );
