@@ -15,6 +15,7 @@ import { countUtf8Bytes } from '~/lib/byteCount';
 import { formatDate } from '~/lib/dates';
 import { formatByteCount } from '~/lib/numbers';
 import { getPhotoId } from '~/lib/occurrence';
+import { preventLineBreaks } from '~/lib/preventLineBreaks';
 import { countMissingPhotos, type SavedArea } from '~/lib/savedArea';
 
 export function SavedAreaRow({ area, onPress }: { area: SavedArea; onPress: () => void }) {
@@ -32,7 +33,7 @@ export function SavedAreaRow({ area, onPress }: { area: SavedArea; onPress: () =
     t('species.count', { count: area.ranking.species.length }),
     formatByteCount(byteCount, locale),
     formatDate(area.savedAt, locale),
-  ].join(' · ');
+  ];
   const missingPhotoCount = countMissingPhotos(area);
   const warning =
     missingPhotoCount > 0 && t('savedAreas.missingPhotos', { count: missingPhotoCount });
@@ -40,7 +41,7 @@ export function SavedAreaRow({ area, onPress }: { area: SavedArea; onPress: () =
   return (
     <Row
       testID="saved-area-item"
-      aria-label={joinLabel(area.name, description, details, warning)}
+      aria-label={joinLabel(area.name, description, ...details, warning)}
       onPress={onPress}
       className="py-3"
     >
@@ -57,7 +58,7 @@ export function SavedAreaRow({ area, onPress }: { area: SavedArea; onPress: () =
           {description}
         </AppText>
         <AppText variant="caption" tone="muted">
-          {details}
+          {details.map(preventLineBreaks).join(' · ')}
         </AppText>
         {warning && (
           <AppText variant="caption" tone="warning">

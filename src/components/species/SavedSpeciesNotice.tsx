@@ -5,6 +5,7 @@ import { useSavedAreas } from '~/hooks/useAppRuntime';
 import { useFormatters } from '~/hooks/useFormatters';
 import { useSearchDescription } from '~/hooks/useSearchDescription';
 import { formatDate } from '~/lib/dates';
+import { preventLineBreaks } from '~/lib/preventLineBreaks';
 import { findContainingArea } from '~/lib/searchFallback';
 import type { SearchQuery } from '~/lib/searchQuery';
 
@@ -30,7 +31,9 @@ export function SavedSpeciesNotice({ speciesKey, searchQuery }: SavedSpeciesNoti
     <Banner
       tone="warning"
       icon="cloud-offline-outline"
-      message={t('state.savedResults', { time: formatDate(area.savedAt, locale) })}
+      message={t('state.savedResults', {
+        time: preventLineBreaks(formatDate(area.savedAt, locale)),
+      })}
       detail={t('state.fromSavedArea', {
         name: area.name,
         search: describeSearch(area.searchQuery),

@@ -33,7 +33,8 @@ export function SpeciesList({ snapshot, layout }: SpeciesListProps) {
       <AreaList
         testID="species-list"
         data={rankedSpecies}
-        keyExtractor={({ speciesKey }) => speciesKey}
+        // Keyed by rank: moving a cell when its tie is sorted would leave the focus order unsorted.
+        keyExtractor={(_species, index) => String(index)}
         numColumns={isCards ? cardGrid.columnCount : 1}
         contentContainerStyle={
           isCards

@@ -28,17 +28,23 @@ export const SpeciesRow = memo(function SpeciesRow(props: SpeciesItemProps & { m
       onPress={() => onPress(speciesKey, count)}
       className="min-h-20 py-1"
     >
-      <PhotoTile
-        photo={item.photo}
-        kingdom={item.kingdom}
-        width={SPECIES_THUMBNAIL_SIZE}
-        height={SPECIES_THUMBNAIL_SIZE}
-        className="rounded-xl"
-      />
+      <View>
+        <PhotoTile
+          photo={item.photo}
+          kingdom={item.kingdom}
+          width={SPECIES_THUMBNAIL_SIZE}
+          height={SPECIES_THUMBNAIL_SIZE}
+          className="rounded-xl"
+        />
+        {item.threatCategory && (
+          <View className="absolute -bottom-1 -right-1.5 rounded-lg bg-surface p-0.5">
+            <RedListBadge variant="code" category={item.threatCategory} />
+          </View>
+        )}
+      </View>
       <View className="flex-1">
         <SpeciesNames item={item} />
       </View>
-      {item.threatCategory && <RedListBadge variant="code" category={item.threatCategory} />}
       {count !== null && <CountBar count={count} maxCount={maxCount} />}
     </Row>
   );

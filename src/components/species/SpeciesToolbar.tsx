@@ -12,6 +12,7 @@ import { joinLabel } from '~/components/ui/joinLabel';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useSettings } from '~/hooks/useAppRuntime';
 import type { AreaSnapshot } from '~/hooks/useAreaResult';
+import { preventLineBreaks } from '~/lib/preventLineBreaks';
 import type { AreaRanking } from '~/lib/ranking';
 
 export function SpeciesToolbar({ snapshot }: { snapshot: AreaSnapshot<AreaRanking> }) {
@@ -35,7 +36,7 @@ export function SpeciesToolbar({ snapshot }: { snapshot: AreaSnapshot<AreaRankin
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
       >
         <AppText variant="secondaryStrong">{speciesSummary}</AppText>
-        {` · ${recordSummary}`}
+        {` · ${preventLineBreaks(recordSummary)}`}
       </AppText>
       <IconButton
         variant="outlined"
