@@ -1,0 +1,239 @@
+import { countBy, range } from 'es-toolkit';
+
+import { buildMedia, buildOccurrence } from '../../fakeGbif';
+import { createSpeciesRichArea, TRIP_SPECIES_KEYS } from '../../support/tripArea';
+
+import { createContext, isImageUrl, loadAreas, REQUEST, waitForDownload } from './support';
+
+import { countMissingPhotos } from '~/lib/savedArea';
+
+const { tit } = TRIP_SPECIES_KEYS;
+
+function getQueueName(url: URL): string {
+  if (isImageUrl(url)) return 'image';
+  if (url.pathname !== '/v1/occurrence/search') return 'lookup';
+  return url.searchParams.has('facet') ? 'facetSearch' : 'search';
+}
+
+describe('a download', () => {
+  test('stores 100 profiles, the datasets, 30 gallery records and their images', async () => {
+    const { fileStorage, downloadArea } = await createContext({ data: createSpeciesRichArea(101) });
+
+    await downloadArea();
+
+    const [area] = await loadAreas(fileStorage.files);
+    const creators = area.ranking.species.map(({ key }) => area.profiles[key].photo.creator);
+    expect(creators).toEqual(range(100).map(() => 'Sample photographer'));
+    expect(Object.values(area.datasets)).toMatchObject([{ title: 'Sample observations' }]);
+    expect(Object.values(area.organizationTitles)).toEqual(['Sample publisher']);
+    expect(area.galleryRecords).toHaveLength(30);
+    expect(countMissingPhotos(area)).toBe(0);
+  });
+
+  test('stays within the limit of each request queue', async () => {
+    const { gbif, getState } = await createContext({ data: createSpeciesRichArea(30) });
+    gbif.addFault({ type: 'delay', delayMs: 100 });
+    const maxCounts = { facetSearch: 0, search: 0, lookup: 0, image: 0 };
+
+    getState().startDownload(REQUEST);
+    while (getState().download?.failure === null) {
+      await jest.advanceTimersByTimeAsync(50);
+      const pendingRequests = gbif.requests.filter(({ status }) => status === undefined);
+      const counts = countBy(pendingRequests, ({ url }) => getQueueName(url));
+      for (const name in counts) maxCounts[name] = Math.max(maxCounts[name], counts[name]);
+    }
+
+    expect(maxCounts).toEqual({ facetSearch: 2, search: 8, lookup: 8, image: 2 });
+  });
+
+  test('reports a fraction and a byte count that never decrease', async () => {
+    const { runtime, downloadArea } = await createContext();
+    const reports = [];
+    runtime.savedAreaStore.subscribe(({ download }) => download && reports.push(download));
+
+    await downloadArea();
+
+    for (const field of ['fraction', 'byteCount']) {
+      const values = reports.map((report) => report[field]);
+      expect(values).toEqual(values.toSorted((first, second) => first - second));
+    }
+    expect(reports.at(-1).fraction).toBe(1);
+  });
+
+  test('completes when the cache is cleared meanwhile', async () => {
+    const { gbif, runtime, getState } = await createContext();
+    gbif.addFault({ type: 'delay', delayMs: 100 });
+    getState().startDownload(REQUEST);
+    await jest.advanceTimersByTimeAsync(250);
+
+    await runtime.resultCache.clear();
+    await waitForDownload();
+
+    expect(Object.keys(getState().areas[0].profiles)).toHaveLength(5);
+  });
+
+  test('leaves out a dataset that GBIF no longer has', async () => {
+    const { data, gbif, getState, downloadArea } = await createContext();
+    gbif.setData({ datasets: data.datasets.slice(0, 1) });
+
+    await downloadArea();
+
+    expect(Object.keys(getState().areas[0].datasets)).toEqual([data.datasets[0].key]);
+  });
+
+  test('counts an image that the service cannot deliver as missing', async () => {
+    const { gbif, getState, downloadArea } = await createContext();
+    gbif.addFault({ type: 'status', status: 404 }, { matches: isImageUrl, count: 1 });
+
+    await downloadArea();
+
+    expect(countMissingPhotos(getState().areas[0])).toBe(1);
+  });
+
+  test.each([
+    ['busy', { type: 'status', status: 503 }],
+    ['network', { type: 'networkFailure' }],
+    ['unexpected', { type: 'htmlBody' }],
+  ])('fails as %s and leaves no file when no image arrives', async (failure, fault) => {
+    const { gbif, fileStorage, getState, downloadArea } = await createContext();
+    gbif.addFault(fault, { matches: isImageUrl });
+
+    await downloadArea();
+
+    expect(getState()).toMatchObject({ areas: [], download: { failure } });
+    expect(fileStorage.files.size).toBe(0);
+  });
+
+  test('repeats no completed look-up in a retry', async () => {
+    const { gbif, getState, downloadArea } = await createContext();
+    gbif.addFault({ type: 'networkFailure' }, { matches: isImageUrl, count: 1 });
+    await downloadArea();
+    gbif.requests.length = 0;
+
+    await downloadArea();
+
+    expect(getState().areas).toHaveLength(1);
+    expect(gbif.requests.filter(({ url }) => !isImageUrl(url))).toEqual([]);
+  });
+});
+
+describe('cancelDownload', () => {
+  async function startImageDownloads() {
+    const context = await createContext();
+    context.gbif.addFault({ type: 'delay', delayMs: 100 }, { matches: isImageUrl });
+    context.getState().startDownload(REQUEST);
+    await jest.advanceTimersByTimeAsync(150);
+    return context;
+  }
+
+  test('aborts the running requests and sends none of the queued ones', async () => {
+    const { gbif, getState } = await startImageDownloads();
+
+    getState().cancelDownload();
+    await waitForDownload();
+
+    const imageRequests = gbif.requests.filter(({ url }) => isImageUrl(url));
+    expect(imageRequests.map(({ isAborted }) => isAborted)).toEqual([false, false, true, true]);
+  });
+
+  test('removes the images written so far', async () => {
+    const { fileStorage, getState } = await startImageDownloads();
+    expect(fileStorage.files.size).toBe(2);
+
+    getState().cancelDownload();
+    await waitForDownload();
+
+    expect(getState()).toMatchObject({ areas: [], download: null });
+    expect(fileStorage.files.size).toBe(0);
+  });
+
+  test('does not disturb a download of the same area that starts at once', async () => {
+    const { fileStorage, getState, downloadArea } = await startImageDownloads();
+
+    getState().cancelDownload();
+    await downloadArea();
+
+    const imageCount = Object.keys(getState().areas[0].imageByteCounts).length;
+    expect(fileStorage.files.size).toBe(imageCount + 1);
+  });
+});
+
+describe('an update', () => {
+  /** Saves an area, empties the cache and gives the tit a newer record with another photo. */
+  async function prepareUpdate() {
+    const context = await createContext();
+    await context.downloadArea();
+    await context.runtime.resultCache.clear();
+    const newRecord = buildOccurrence({
+      speciesKey: tit,
+      eventDate: '2028-01-01',
+      media: [buildMedia({ creator: 'New photographer' })],
+    });
+    context.gbif.setData({ occurrences: [...context.data.occurrences, newRecord] });
+    context.gbif.requests.length = 0;
+    return { ...context, previousArea: context.getState().areas[0] };
+  }
+
+  test('bypasses the cached ranking', async () => {
+    const { data, gbif, getState, downloadArea } = await createContext();
+    await downloadArea();
+    gbif.setData({ occurrences: data.occurrences.slice(1) });
+
+    await downloadArea();
+
+    expect(getState().areas).toMatchObject([{ ranking: { totalRecordCount: 12 } }]);
+  });
+
+  test('downloads only the new images', async () => {
+    const { gbif, downloadArea } = await prepareUpdate();
+
+    await downloadArea();
+
+    expect(gbif.requests.filter(({ url }) => isImageUrl(url))).toHaveLength(1);
+  });
+
+  test('keeps the previous photo of a species whose new image fails', async () => {
+    const { gbif, getState, downloadArea, previousArea } = await prepareUpdate();
+    gbif.addFault({ type: 'status', status: 502 }, { matches: isImageUrl });
+
+    await downloadArea();
+
+    expect(getState().areas[0].ranking.totalRecordCount).toBe(14);
+    expect(getState().areas[0].profiles[tit].photo).toEqual(previousArea.profiles[tit].photo);
+  });
+
+  test('changes no file when it fails', async () => {
+    const { gbif, fileStorage, getState, downloadArea, previousArea } = await prepareUpdate();
+    const expectedFiles = new Map(fileStorage.files);
+    gbif.addFault({ type: 'networkFailure' }, { matches: isImageUrl });
+
+    await downloadArea();
+
+    expect(getState()).toMatchObject({ areas: [previousArea], download: { failure: 'network' } });
+    expect(fileStorage.files).toEqual(expectedFiles);
+  });
+
+  test('keeps a name that was given between its failure and its retry', async () => {
+    const { gbif, getState, downloadArea } = await prepareUpdate();
+    const removeFault = gbif.addFault({ type: 'networkFailure' });
+    await downloadArea();
+    removeFault();
+
+    await getState().renameArea(REQUEST.id, 'Renamed');
+    await downloadArea(getState().download.request);
+
+    expect(getState().areas).toMatchObject([{ name: 'Renamed' }]);
+  });
+
+  test('does not restore an area that is deleted while it runs', async () => {
+    const { gbif, fileStorage, getState } = await prepareUpdate();
+    gbif.addFault({ type: 'delay', delayMs: 100 });
+    getState().startDownload(REQUEST);
+
+    await getState().deleteArea(REQUEST.id);
+    await waitForDownload();
+
+    expect(getState()).toMatchObject({ areas: [], download: null });
+    expect(fileStorage.files.size).toBe(0);
+  });
+});
