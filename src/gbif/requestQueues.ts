@@ -9,12 +9,13 @@ export function createRequestQueues() {
     facetSearch: new PQueue({ concurrency: 2 }),
     // Eight requests cover the rows of one screen in a single round trip. Four take 0.4 s longer.
     search: new PQueue({ concurrency: 8 }),
-    // Names are twice the size of a profile. Held back, they let the profiles finish first and
-    // then fill the round trip of the thumbnails: 3.3 s with 3, 3.9 s with 2, 3.5 s with 4 or 8.
+    // Names are 11 KB and a profile is 6.6 KB. Limited to 3, they let the profiles finish first and
+    // then use the link during the thumbnails' round trip: 3.3 s, against 3.9 s for 2, 3.5 s for 8.
     vernacularNames: new PQueue({ concurrency: 3 }),
     // A taxon is under 1 KB, so round trips dominate. A tie of 100 species takes three of them:
     // 4.3 s less than with 8, and 0.4 s more than with 50.
     taxon: new PQueue({ concurrency: 34 }),
+    // Eight requests cover the dataset rows of one screen in a single round trip.
     lookup: new PQueue({ concurrency: 8 }),
     // GBIF asks bulk image downloads to use few connections.
     image: new PQueue({ concurrency: 2 }),

@@ -11,7 +11,7 @@ import { rankCommonNames } from '~/lib/commonNames';
 import type { SearchQuery } from '~/lib/searchQuery';
 import type { SpeciesMatch } from '~/lib/species';
 
-/** A result is 1.2 KB or more, and the search runs at each pause in typing. */
+/** A result is about 1.2 KB plus its names, and the search runs at each pause in typing. */
 const MAX_RESULT_COUNT = 20;
 
 const acceptedSpeciesListSchema = createLenientArraySchema(
