@@ -9,7 +9,7 @@ import { SpeciesRowSkeleton } from '~/components/species/SpeciesRow';
 import { FieldRow } from '~/components/ui/FieldRow';
 import { SectionCaption } from '~/components/ui/SectionCaption';
 import { SkeletonList } from '~/components/ui/SkeletonList';
-import { StackScreen } from '~/components/ui/StackScreen';
+import { HomeBarSpacer, StackScreen } from '~/components/ui/StackScreen';
 import { useAppRuntime } from '~/hooks/useAppRuntime';
 import { useFormatters } from '~/hooks/useFormatters';
 import { useSection } from '~/hooks/useSection';
@@ -26,7 +26,7 @@ export function DatasetDetailScreen({ route }: ScreenProps<'DatasetDetail'>) {
   const count = contribution.data?.totalRecordCount ?? route.params.count;
 
   return (
-    <StackScreen title={t('record.dataset')}>
+    <StackScreen title={t('record.dataset')} extendsUnderHomeBar>
       <ScrollView contentContainerClassName="pb-6">
         <DatasetSummary datasetKey={datasetKey} />
         {(count !== null || !contribution.failure) && (
@@ -50,6 +50,7 @@ export function DatasetDetailScreen({ route }: ScreenProps<'DatasetDetail'>) {
             }
           />
         )}
+        <HomeBarSpacer />
       </ScrollView>
     </StackScreen>
   );

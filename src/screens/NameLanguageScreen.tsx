@@ -5,7 +5,8 @@ import { ScrollView, View } from 'react-native';
 import { AppText } from '~/components/ui/AppText';
 import { OptionRow } from '~/components/ui/OptionRow';
 import { SearchField } from '~/components/ui/SearchField';
-import { StackScreen } from '~/components/ui/StackScreen';
+import { HomeBarSpacer, StackScreen } from '~/components/ui/StackScreen';
+import { StateMessage } from '~/components/ui/StateMessage';
 import { useSettings } from '~/hooks/useAppRuntime';
 import { NAME_LANGUAGES } from '~/lib/nameLanguages';
 import { matchesSearchText } from '~/lib/textSearch';
@@ -23,6 +24,7 @@ export function NameLanguageScreen({ navigation }: ScreenProps<'NameLanguage'>) 
   return (
     <StackScreen
       title={t('settings.nameLanguage')}
+      extendsUnderHomeBar
       toolbar={
         <SearchField
           label={t('settings.findLanguage')}
@@ -31,25 +33,35 @@ export function NameLanguageScreen({ navigation }: ScreenProps<'NameLanguage'>) 
         />
       }
     >
-      <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
-        <AppText variant="secondary" tone="muted" className="p-4">
-          {languages.length > 0 ? t('settings.nameLanguageHint') : t('settings.noLanguage')}
-        </AppText>
-        <View role="radiogroup" aria-label={t('settings.nameLanguage')}>
-          {languages.map(({ code, endonym, englishName }) => (
-            <OptionRow
-              key={code}
-              label={endonym}
-              detail={englishName === endonym ? undefined : englishName}
-              isSelected={code === nameLanguage}
-              onPress={() => {
-                updateSettings({ nameLanguage: code });
-                navigation.goBack();
-              }}
-            />
-          ))}
-        </View>
-      </ScrollView>
+      {languages.length === 0 ? (
+        <StateMessage
+          icon="language-outline"
+          title={t('settings.noLanguage')}
+          message={t('settings.noLanguageHint')}
+          actions={[{ label: t('find.searchAgain'), onPress: () => setSearchText('') }]}
+        />
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+          <AppText variant="secondary" tone="muted" className="p-4">
+            {t('settings.nameLanguageHint')}
+          </AppText>
+          <View role="radiogroup" aria-label={t('settings.nameLanguage')}>
+            {languages.map(({ code, endonym, englishName }) => (
+              <OptionRow
+                key={code}
+                label={endonym}
+                detail={englishName === endonym ? undefined : englishName}
+                isSelected={code === nameLanguage}
+                onPress={() => {
+                  updateSettings({ nameLanguage: code });
+                  navigation.goBack();
+                }}
+              />
+            ))}
+          </View>
+          <HomeBarSpacer />
+        </ScrollView>
+      )}
     </StackScreen>
   );
 }

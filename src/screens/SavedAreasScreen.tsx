@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -35,7 +36,7 @@ export function SavedAreasScreen({ navigation }: ScreenProps<'SavedAreas'>) {
       ) : (
         <ScrollView>
           {hasDownload && (
-            <View className="p-4">
+            <View className={clsx('p-4', areas.length === 0 && 'pb-0')}>
               <DownloadCard />
             </View>
           )}

@@ -59,7 +59,7 @@ export const DatasetRow = memo(function DatasetRow(props: DatasetRowProps) {
         )}
         {(isLoading || isLoadingPublisher) && <Skeleton className="my-1 h-3 w-1/2 rounded-full" />}
         {publisher !== undefined && (
-          <AppText variant="secondary" tone="muted" numberOfLines={1}>
+          <AppText variant="secondary" tone="muted" numberOfLines={2}>
             {publisher}
           </AppText>
         )}

@@ -17,11 +17,13 @@ export function RadiusChip({ onPress }: { onPress: () => void }) {
       onPress={onPress}
       className="min-h-11 py-[3px] active:opacity-60"
     >
-      <View className="grow flex-row items-center gap-1 rounded-full bg-accent-soft pl-3 pr-2">
+      <View className="grow flex-row items-center gap-1 rounded-full bg-accent-soft pl-3 pr-2 max-[359px]:px-2.5">
         <AppText variant="secondaryStrong" tone="accent" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
           {radiusLabel}
         </AppText>
-        <Icon name="chevron-down" size={14} />
+        <View className="max-[359px]:hidden">
+          <Icon name="chevron-down" size={14} />
+        </View>
       </View>
     </Pressable>
   );

@@ -79,7 +79,7 @@ export function SearchHeader({ tab }: { tab: DataTab }) {
           alwaysBounceHorizontal={false}
           showsHorizontalScrollIndicator={false}
           className="mt-2"
-          contentContainerClassName="grow gap-2 px-4"
+          contentContainerClassName="grow gap-2 px-4 max-[359px]:gap-1"
         >
           <RadiusChip onPress={() => setOpenSheet('radius')} />
           <SegmentedControl

@@ -26,7 +26,7 @@ export function RadarIllustration() {
       aria-hidden
       className="min-h-32 flex-1 items-center justify-center"
       onLayout={({ nativeEvent: { layout } }) =>
-        setSide(Math.min(layout.width, layout.height * 0.88, MAX_SIDE))
+        setSide(Math.min(layout.width, layout.height * 0.82, MAX_SIDE))
       }
     >
       {RING_SIZES.map((size) => (

@@ -56,6 +56,8 @@ export function PhotoTile({ photo, kingdom, sourceLayout, className, ...layout }
           contentFit={contentFit}
           placeholderContentFit={contentFit}
           transition={FADE_IN_MS}
+          // The lists already mount only the photos that are near the viewport.
+          loading="eager"
           onError={handleError}
           style={{ width, height }}
         />

@@ -26,7 +26,7 @@ export const SpeciesRow = memo(function SpeciesRow(props: SpeciesItemProps & { m
       aria-label={joinLabel(...item.labelParts)}
       isDisabled={!hasFinalRank}
       onPress={() => onPress(speciesKey, count)}
-      className="min-h-20 py-1"
+      className="min-h-20 py-2"
     >
       <View>
         <PhotoTile

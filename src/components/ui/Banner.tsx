@@ -24,9 +24,12 @@ interface BannerProps {
 /** A full-width notice with an optional action. */
 export function Banner({ tone, icon, message, detail, action }: BannerProps) {
   const textProps = { tone, maxFontSizeMultiplier: BAR_MAX_FONT_SCALE };
+  const actionTone = tone === 'muted' ? 'accent' : tone;
   return (
     <View className={clsx('min-h-11 flex-row items-center gap-2.5 px-4', BACKGROUND_CLASSES[tone])}>
-      <Icon name={icon} size={18} tone={tone} />
+      <View className={clsx(action && 'max-[359px]:hidden')}>
+        <Icon name={icon} size={18} tone={tone} />
+      </View>
       <View className="flex-1 py-2">
         <AppText variant="secondaryMedium" {...textProps}>
           {message}
@@ -46,9 +49,14 @@ export function Banner({ tone, icon, message, detail, action }: BannerProps) {
           className="min-h-11 min-w-11 max-w-[45%] items-end justify-center active:opacity-60"
         >
           {action.isBusy ? (
-            <Spinner tone={tone} />
+            <Spinner tone={actionTone} />
           ) : (
-            <AppText variant="secondaryStrong" className="text-right" {...textProps}>
+            <AppText
+              variant="secondaryStrong"
+              className="text-right"
+              {...textProps}
+              tone={actionTone}
+            >
               {action.label}
             </AppText>
           )}

@@ -8,7 +8,7 @@ import { Spinner } from './Spinner';
 const VARIANTS = {
   filled: { className: 'bg-fill', tone: 'accent' },
   outlined: { className: 'border border-divider bg-surface', tone: 'ink' },
-  overlay: { className: 'bg-black/55', tone: 'white' },
+  overlay: { className: 'border border-white/20 bg-black/55', tone: 'white' },
   plain: { className: '', tone: 'muted' },
 } as const;
 

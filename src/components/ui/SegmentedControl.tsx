@@ -34,7 +34,7 @@ export function SegmentedControl<T extends string>(props: SegmentedControlProps<
           >
             <View
               className={clsx(
-                'grow items-center justify-center rounded-full px-1.5',
+                'grow items-center justify-center rounded-full px-1.5 max-[359px]:px-1',
                 isSelected ? 'bg-accent' : 'bg-fill',
               )}
             >

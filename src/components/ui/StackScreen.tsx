@@ -12,11 +12,17 @@ interface StackScreenProps {
   title: string;
   /** Sits in the bar, below the title. */
   toolbar?: ReactNode;
+  /** True when the content is a list that runs under the home bar and ends with a HomeBarSpacer. */
+  extendsUnderHomeBar?: boolean;
   children: ReactNode;
 }
 
+export function HomeBarSpacer() {
+  return <View style={{ height: useSafeAreaInsets().bottom }} />;
+}
+
 /** A pushed screen with a back button. Its content stays clear of the keyboard and the home bar. */
-export function StackScreen({ title, toolbar, children }: StackScreenProps) {
+export function StackScreen({ title, toolbar, extendsUnderHomeBar, children }: StackScreenProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -48,7 +54,7 @@ export function StackScreen({ title, toolbar, children }: StackScreenProps) {
           {toolbar}
         </ContentColumn>
       </View>
-      <View className="flex-1" style={{ paddingBottom: insets.bottom }}>
+      <View className="flex-1" style={{ paddingBottom: extendsUnderHomeBar ? 0 : insets.bottom }}>
         <ContentColumn className="flex-1">{children}</ContentColumn>
       </View>
     </KeyboardAvoidingView>

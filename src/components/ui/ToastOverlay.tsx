@@ -3,12 +3,14 @@ import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from './AppText';
+import { AppText, BAR_MAX_FONT_SCALE } from './AppText';
 import { Icon } from './Icon';
 
 import { useToast } from '~/hooks/useAppRuntime';
 
 const DURATION_MS = { success: 2_500, failure: 5_000 };
+/** On a phone the toast covers the whole bar, rather than part of its title. */
+const MAX_WIDTH = 480;
 
 export function ToastOverlay() {
   const { toast, hideToast } = useToast((state) => state);
@@ -23,14 +25,18 @@ export function ToastOverlay() {
 
   return (
     <View
-      className="pointer-events-none absolute inset-x-4 items-center"
-      style={{ top: insets.top + 12 }}
+      className="pointer-events-none absolute inset-x-2 items-center"
+      style={{ top: insets.top + 2 }}
     >
       {toast && (
-        <Animated.View entering={FadeInUp} exiting={FadeOutUp} style={{ maxWidth: '100%' }}>
+        <Animated.View
+          entering={FadeInUp}
+          exiting={FadeOutUp}
+          style={{ width: '100%', maxWidth: MAX_WIDTH }}
+        >
           <View
             role="status"
-            className="flex-row items-center gap-2 rounded-3xl border border-outline bg-surface py-3 pl-3.5 pr-5"
+            className="min-h-[52px] flex-row items-center gap-2.5 rounded-2xl border border-outline bg-surface px-3.5 py-2"
             style={{ boxShadow: '0 6px 20px rgba(0, 0, 0, 0.2)' }}
           >
             {toast.tone === 'success' ? (
@@ -38,7 +44,11 @@ export function ToastOverlay() {
             ) : (
               <Icon name="alert-circle" size={22} tone="danger" />
             )}
-            <AppText variant="secondaryMedium" className="shrink">
+            <AppText
+              variant="secondaryMedium"
+              className="shrink"
+              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            >
               {toast.message}
             </AppText>
           </View>
