@@ -1,3 +1,4 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useReducer } from 'react';
 
 import { useAppRuntime, useIsOnline, useSavedAreas } from './useAppRuntime';
@@ -40,7 +41,7 @@ interface AreaResultOptions<TData> {
   /** The first element of the query's key. */
   kind: string;
   search: CurrentSearch;
-  query: { data: TData | undefined; dataUpdatedAt: number; error: Error | null };
+  query: UseQueryResult<TData>;
   selectSavedData: (area: SavedArea) => TData;
   isDataEmpty: (data: TData) => boolean;
 }
@@ -87,7 +88,9 @@ export function useAreaResult<TData>(options: AreaResultOptions<TData>): AreaRes
       return { ...nearby, origin: { type: 'nearbySearch', distanceMeters } };
     }
 
-    const area = (!isOnline || requestFailure) && findContainingArea(savedAreas, searchQuery);
+    // Unlike `error`, errorUpdateCount stays set during a retry, which can take 15 s.
+    const isUnreachable = !isOnline || query.errorUpdateCount > 0;
+    const area = isUnreachable && findContainingArea(savedAreas, searchQuery);
     if (!area) return null;
     return {
       data: selectSavedData(area),

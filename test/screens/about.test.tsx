@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeKeyValueStorage } from '../fakeServices';
 import { renderApp, restartApp } from '../support/renderApp';
 import { createSmallAreaServices, renderTab } from '../support/renderTab';
-import { clearRequestLog } from '../support/requestLog';
+import { clearRequestLog, listRankingCircles } from '../support/requestLog';
 import { SMALL_AREA_LABELS } from '../support/smallArea';
 import {
   getItemLabels,
@@ -93,6 +93,15 @@ describe('settings', () => {
 
     expect(screen.getByRole('radio', { name: 'Imperial' })).toBeChecked();
     expect(screen.getByText(/^Couldn’t save your settings/)).toBeOnTheScreen();
+  });
+
+  test('numbers follow the app language, and requests keep the decimal point', async () => {
+    const locale = { languageTags: ['de-DE'], measurementSystem: 'us' };
+
+    const { gbif } = await renderApp(createSmallAreaServices({ locale }));
+
+    expect(screen.getByRole('button', { name: /, 0,6\smi$/ })).toBeOnTheScreen();
+    expect(listRankingCircles(gbif)).toEqual(['43.7696,11.2558,1000m']);
   });
 
   test('another name language needs no request', async () => {

@@ -8,6 +8,7 @@ import { advanceTime, restartApp } from '../support/renderApp';
 import { createSmallAreaServices, renderTab } from '../support/renderTab';
 import { clearRequestLog, isGalleryUrl, isRankingUrl, listRequests } from '../support/requestLog';
 import { offsetNorth, SMALL_AREA_LABELS, SPECIES_KEYS } from '../support/smallArea';
+import { saveArea } from '../support/tripActions';
 import { getItemLabels, openTab, pressControl, selectGroup } from '../support/userActions';
 
 const HOUR_MS = 3_600_000;
@@ -100,6 +101,21 @@ describe('offline', () => {
     await selectGroup('Plants');
 
     expect(screen.getByText(OFFLINE_TITLE)).toBeOnTheScreen();
+  });
+
+  test('a saved area stays on screen while a failed search is repeated', async () => {
+    const services = await renderTab('species');
+    await saveArea('Trip');
+    const removeFault = services.gbif.addFault({ type: 'networkFailure' });
+    await restartApp(services, { elapsedMs: 25 * HOUR_MS });
+    await openTab('species');
+    removeFault();
+    services.gbif.addFault({ type: 'hang' });
+
+    await pressControl('Retry');
+
+    expect(getItemLabels('species-item')).toEqual(SMALL_AREA_LABELS);
+    expect(screen.getByText(/^Saved area “Trip”/)).toBeOnTheScreen();
   });
 
   test('without a fix, the last position is used and offline outranks the location error', async () => {
