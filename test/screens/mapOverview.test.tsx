@@ -132,6 +132,12 @@ describe('focused species', () => {
     expect(getTileParameters().get('taxonKey')).toBe(`${SPECIES_KEYS.daisy}`);
   });
 
+  test('restricts the record count of the sheet', async () => {
+    await focusDaisy();
+
+    expect(screen.getByText('2 records nearby')).toBeOnTheScreen();
+  });
+
   test('restricts the pins', async () => {
     await focusDaisy();
     await moveMap(15);

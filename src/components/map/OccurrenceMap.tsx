@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AreaSummary } from './AreaSummary';
 import { FocusedMapView } from './FocusedMapView';
 import { FocusedSpeciesChip } from './FocusedSpeciesChip';
+import { FocusedSpeciesSummary } from './FocusedSpeciesSummary';
 import { HeatmapLegend } from './HeatmapLegend';
 import { MapControls } from './MapControls';
 import { MapOverlay } from './MapOverlay';
@@ -83,6 +84,16 @@ export function OccurrenceMap({ MapView, searchQuery, result, layout }: Occurren
     </>
   );
 
+  const summary =
+    selection.speciesKey === null ? (
+      <AreaSummary result={result} />
+    ) : (
+      <FocusedSpeciesSummary
+        speciesKey={selection.speciesKey}
+        searchQuery={{ ...searchQuery, group: selection.group, filters: selection.filters }}
+      />
+    );
+
   return (
     <>
       <FocusedMapView
@@ -139,7 +150,7 @@ export function OccurrenceMap({ MapView, searchQuery, result, layout }: Occurren
             onZoomOut={() => camera.moveCamera({ center, zoom: MIN_PIN_ZOOM - 2 })}
           />
         ) : (
-          <AreaSummary result={result} />
+          summary
         )}
       </MapSheet>
     </>
