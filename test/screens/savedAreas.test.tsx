@@ -18,6 +18,27 @@ function getAreaNames() {
   return getItemLabels('saved-area-item').map((label) => label.split(',')[0]);
 }
 
+describe('going back with a typed name', () => {
+  beforeEach(async () => {
+    await renderSpeciesTab();
+    await pressControl('Save for offline');
+    await enterText('Name', 'Trip');
+    await pressControl('Back');
+  });
+
+  test('keeps the name when the question is cancelled', async () => {
+    await pressControl('Cancel');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Trip');
+  });
+
+  test('returns to Species when the question is confirmed', async () => {
+    await pressControl('Leave');
+
+    expect(screen.getByRole('heading', { name: 'Species' })).toBeOnTheScreen();
+  });
+});
+
 describe('saving', () => {
   test('lists the area with its search, size and date', async () => {
     await renderSpeciesTab();

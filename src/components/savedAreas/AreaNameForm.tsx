@@ -2,6 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
+import { UnsavedNameGuard } from './UnsavedNameGuard';
+
 import { Button } from '~/components/ui/Button';
 import { TextField } from '~/components/ui/TextField';
 import { normalizeSearchText } from '~/lib/textSearch';
@@ -44,6 +46,7 @@ export function AreaNameForm(props: AreaNameFormProps) {
       />
       <Button label={submitLabel} isDisabled={isDisabled} onPress={submitName} />
       {children}
+      <UnsavedNameGuard hasUnsavedName={name !== '' && name !== initialName} />
     </ScrollView>
   );
 }

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+
+import { Confirmation } from './Confirmation';
 
 import { AppText } from '~/components/ui/AppText';
-import { Button } from '~/components/ui/Button';
 import { Sheet } from '~/components/ui/Sheet';
 import { SheetAction } from '~/components/ui/SheetAction';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
@@ -55,17 +55,12 @@ export function SavedAreaSheet({ area, onClose }: { area: SavedArea; onClose: ()
   return (
     <Sheet title={name} onClose={onClose}>
       {isConfirmingDeletion ? (
-        <View className="gap-2">
-          <AppText role="alert" tone="muted" className="mb-2">
-            {t('savedAreas.deleteMessage')}
-          </AppText>
-          <Button
-            variant="destructive"
-            label={t('savedAreas.confirmDelete')}
-            onPress={confirmDeletion}
-          />
-          <Button variant="plain" label={t('common.cancel')} onPress={onClose} />
-        </View>
+        <Confirmation
+          message={t('savedAreas.deleteMessage')}
+          confirmLabel={t('savedAreas.confirmDelete')}
+          onConfirm={confirmDeletion}
+          onCancel={onClose}
+        />
       ) : (
         <>
           <AppText variant="secondary" tone="muted" className="-mt-1 mb-2">
