@@ -114,5 +114,3 @@ export function createResultCache(keyValueStorage: KeyValueStorage) {
     },
   };
 }
-
-export type ResultCache = ReturnType<typeof createResultCache>;

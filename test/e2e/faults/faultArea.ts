@@ -4,7 +4,7 @@ import { buildMedia, buildOccurrence, buildOccurrences } from '../../fakeGbif';
 import { createSmallArea, offsetNorth, SPECIES_KEYS } from '../../support/smallArea';
 
 /** Every position is in meters north of the default location. */
-export interface Search {
+interface Search {
   centerMeters: number;
   radiusMeters: number;
   group: string;
