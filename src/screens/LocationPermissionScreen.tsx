@@ -25,47 +25,45 @@ export function LocationPermissionScreen() {
   useAnnouncement(isDenied ? t('permission.deniedTitle') : null);
 
   return (
-    <ScrollView
-      className="flex-1 bg-cream"
-      contentContainerClassName="grow"
-      // The tab bar, shown after a denial, covers the bottom inset.
-      contentContainerStyle={{
-        paddingTop: insets.top,
-        paddingBottom: isDenied ? 0 : insets.bottom,
-      }}
-    >
-      <RadarIllustration />
-      <View className="w-full max-w-lg gap-3 self-center px-6 pb-3 pt-2">
-        <AppText role="heading" variant={isCompact ? 'title' : 'display'}>
-          {isDenied ? t('permission.deniedTitle') : t('permission.title')}
-        </AppText>
-        <AppText tone="muted">
-          {isDenied ? t('permission.deniedMessage') : t('permission.message')}
-        </AppText>
-        <View className="flex-row gap-3">
-          <Icon name="lock-closed-outline" size={18} />
-          <AppText variant="secondary" className="flex-1">
-            {t('permission.privacy')}
+    <View className="flex-1 bg-cream" style={{ paddingTop: insets.top }}>
+      <ScrollView
+        contentContainerClassName="grow"
+        // The tab bar, shown after a denial, covers the bottom inset.
+        contentContainerStyle={{ paddingBottom: isDenied ? 0 : insets.bottom }}
+      >
+        <RadarIllustration />
+        <View className="w-full max-w-lg gap-3 self-center px-6 pb-3 pt-2">
+          <AppText role="heading" variant={isCompact ? 'title' : 'display'}>
+            {isDenied ? t('permission.deniedTitle') : t('permission.title')}
           </AppText>
-        </View>
-        <View className="mt-2 gap-1">
-          {canRequest && (
-            <Button label={t('permission.use')} onPress={() => void requestPermission()} />
-          )}
-          {isDenied && (
+          <AppText tone="muted">
+            {isDenied ? t('permission.deniedMessage') : t('permission.message')}
+          </AppText>
+          <View className="flex-row gap-3">
+            <Icon name="lock-closed-outline" size={18} />
+            <AppText variant="secondary" className="flex-1">
+              {t('permission.privacy')}
+            </AppText>
+          </View>
+          <View className="mt-2 gap-1">
+            {canRequest && (
+              <Button label={t('permission.use')} onPress={() => void requestPermission()} />
+            )}
+            {isDenied && (
+              <Button
+                variant={canRequest ? 'plain' : 'filled'}
+                label={t('permission.openSettings')}
+                onPress={openSystemSettings}
+              />
+            )}
             <Button
-              variant={canRequest ? 'plain' : 'filled'}
-              label={t('permission.openSettings')}
-              onPress={openSystemSettings}
+              variant="plain"
+              label={t('permission.choosePlace')}
+              onPress={() => navigation.navigate('PlacePicker')}
             />
-          )}
-          <Button
-            variant="plain"
-            label={t('permission.choosePlace')}
-            onPress={() => navigation.navigate('PlacePicker')}
-          />
+          </View>
         </View>
-      </View>
-    </ScrollView>
+      </ScrollView>
+    </View>
   );
 }

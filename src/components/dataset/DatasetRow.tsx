@@ -51,7 +51,7 @@ export const DatasetRow = memo(function DatasetRow(props: DatasetRowProps) {
           <AppText
             variant="bodyStrong"
             tone={dataset ? 'ink' : 'muted'}
-            numberOfLines={2}
+            numberOfLines={3}
             className="leading-[22px]"
           >
             {title}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { BAR_MAX_FONT_SCALE } from '~/components/ui/AppText';
 import { Banner } from '~/components/ui/Banner';
 import { ContentColumn } from '~/components/ui/ContentColumn';
 import { Tag } from '~/components/ui/Tag';
@@ -33,7 +34,12 @@ export function LocationNotice() {
   if (accuracyMeters <= Math.min(MAX_ACCURACY_METERS, radiusMeters)) return null;
   return (
     <ContentColumn className="items-start px-4 pb-2.5">
-      <Tag tone="warning" icon="warning-outline" label={t('header.lowAccuracy')} />
+      <Tag
+        tone="warning"
+        icon="warning-outline"
+        label={t('header.lowAccuracy')}
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+      />
     </ContentColumn>
   );
 }

@@ -40,7 +40,8 @@ export function MapSheetHeader({ title, isBusy = false, action }: MapSheetHeader
             variant="heading"
             numberOfLines={2}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            // Two lines at a larger scale would not fit the header's height.
+            maxFontSizeMultiplier={1.1}
             className="shrink leading-[23px]"
           >
             {title}

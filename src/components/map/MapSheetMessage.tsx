@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useMapSheet } from './MapSheet';
 import { MapSheetHeader } from './MapSheetHeader';
 
-import { AppText } from '~/components/ui/AppText';
+import { AppText, BAR_MAX_FONT_SCALE } from '~/components/ui/AppText';
 import { Button } from '~/components/ui/Button';
 import { Icon } from '~/components/ui/Icon';
 import type { StateMessageProps } from '~/components/ui/StateMessage';
@@ -23,7 +23,12 @@ export function MapSheetMessage({ icon, title, message, actions = [] }: StateMes
               <View className="size-11 items-center justify-center rounded-full bg-accent-soft">
                 <Icon name={icon} size={22} />
               </View>
-              <AppText variant="secondary" tone="muted" className="flex-1">
+              <AppText
+                variant="secondary"
+                tone="muted"
+                className="flex-1"
+                maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+              >
                 {message}
               </AppText>
             </View>

@@ -28,7 +28,10 @@ export const TopSpeciesTile = memo(function TopSpeciesTile(
       return (
         <AppText
           variant="captionMedium"
-          numberOfLines={2}
+          // A single word shrinks to fit, rather than break across two lines.
+          numberOfLines={/[ -]/.test(item.commonName) ? 2 : 1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.8}
           maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         >
           {item.commonName}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { PhotoTile } from '~/components/photo/PhotoTile';
 import { ScientificNameText } from '~/components/species/ScientificNameText';
-import { AppText } from '~/components/ui/AppText';
+import { AppText, BAR_MAX_FONT_SCALE } from '~/components/ui/AppText';
 import { Icon } from '~/components/ui/Icon';
 import { Row } from '~/components/ui/Row';
 import { Skeleton } from '~/components/ui/Skeleton';
@@ -63,7 +63,12 @@ export const RecordRow = memo(function RecordRow(props: RecordRowProps) {
       {!showsSpecies && record.photos.length > 0 && (
         <Icon name="camera-outline" size={16} tone="muted" />
       )}
-      <AppText variant="secondary" tone="muted" isNumeric>
+      <AppText
+        variant="secondary"
+        tone="muted"
+        isNumeric
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+      >
         {distance}
       </AppText>
       <Icon name="chevron-forward" size={16} tone="muted" />

@@ -8,13 +8,14 @@ interface ScientificNameTextProps {
   variant?: TextVariant;
   tone?: Tone;
   numberOfLines?: number;
+  maxFontSizeMultiplier?: number;
 }
 
 /** Sets the genus and the epithets in italics, and leaves authorship and rank markers upright. */
 export function ScientificNameText(props: ScientificNameTextProps) {
-  const { name, variant = 'body', tone = 'muted', numberOfLines } = props;
+  const { name, variant = 'body', tone = 'muted', ...textProps } = props;
   return (
-    <AppText variant={variant} tone={tone} numberOfLines={numberOfLines} className="shrink">
+    <AppText variant={variant} tone={tone} className="shrink" {...textProps}>
       {splitScientificName(name).map(({ text, isItalic }, index) => (
         <Text key={index} className={isItalic ? 'font-serif-italic' : 'font-regular text-[14px]'}>
           {text}

@@ -6,8 +6,13 @@ import { AppText } from '~/components/ui/AppText';
 import { Skeleton } from '~/components/ui/Skeleton';
 import type { SpeciesItem } from '~/hooks/useSpeciesItem';
 
+interface SpeciesNamesProps {
+  item: SpeciesItem;
+  maxFontSizeMultiplier?: number;
+}
+
 /** The two name lines of a species row or card. */
-export function SpeciesNames({ item }: { item: SpeciesItem }) {
+export function SpeciesNames({ item, ...textProps }: SpeciesNamesProps) {
   const { t } = useTranslation();
   const { commonName, scientificName, isLoadingCommonName, isLoadingScientificName } = item;
   const hasFirstLine = isLoadingCommonName || commonName !== null;
@@ -16,7 +21,7 @@ export function SpeciesNames({ item }: { item: SpeciesItem }) {
     <>
       {isLoadingCommonName && <Skeleton className="my-[5px] h-3.5 w-3/4 rounded-full" />}
       {commonName !== null && (
-        <AppText variant="bodyStrong" numberOfLines={2} className="leading-[22px]">
+        <AppText variant="bodyStrong" numberOfLines={3} className="leading-[22px]" {...textProps}>
           {commonName}
         </AppText>
       )}
@@ -26,6 +31,7 @@ export function SpeciesNames({ item }: { item: SpeciesItem }) {
           name={scientificName}
           tone={hasFirstLine ? 'muted' : 'ink'}
           numberOfLines={2}
+          {...textProps}
         />
       )}
       {!hasFirstLine && !isLoadingScientificName && scientificName === null && (

@@ -6,7 +6,7 @@ import { SpeciesNames } from './SpeciesNames';
 import type { SpeciesItemProps } from './SpeciesRow';
 
 import { PhotoTile } from '~/components/photo/PhotoTile';
-import { AppText } from '~/components/ui/AppText';
+import { AppText, BAR_MAX_FONT_SCALE } from '~/components/ui/AppText';
 import { Skeleton } from '~/components/ui/Skeleton';
 import { joinLabel } from '~/components/ui/joinLabel';
 import { useContentWidth } from '~/hooks/useContentWidth';
@@ -45,7 +45,12 @@ export const SpeciesPhotoCard = memo(function SpeciesPhotoCard(props: SpeciesIte
       <View className="absolute inset-x-2 top-2 flex-row-reverse items-start justify-between">
         {count !== null && (
           <View className="rounded-full bg-black/65 px-2 py-[3px]">
-            <AppText variant="captionStrong" tone="white" isNumeric>
+            <AppText
+              variant="captionStrong"
+              tone="white"
+              isNumeric
+              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            >
               {formatCount(count)}
             </AppText>
           </View>
@@ -53,7 +58,7 @@ export const SpeciesPhotoCard = memo(function SpeciesPhotoCard(props: SpeciesIte
         {item.threatCategory && <RedListBadge variant="code" category={item.threatCategory} />}
       </View>
       <View className="min-h-[68px] px-3 py-2.5">
-        <SpeciesNames item={item} />
+        <SpeciesNames item={item} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} />
       </View>
     </Pressable>
   );

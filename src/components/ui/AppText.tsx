@@ -33,6 +33,13 @@ export type Tone = keyof typeof TONE_CLASSES;
 /** The font scale limit for fixed bars, which would otherwise leave no room for the content. */
 export const BAR_MAX_FONT_SCALE = 1.3;
 
+/** Large text grows less than body text, as in the systems' own type scales, so that words fit. */
+const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.4,
+  heading: 1.7,
+};
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   tone?: Tone;
@@ -46,6 +53,7 @@ export function AppText(props: AppTextProps) {
     <Text
       className={clsx(VARIANT_CLASSES[variant], TONE_CLASSES[tone], className)}
       style={isNumeric ? { fontVariant: ['tabular-nums'] } : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant]}
       {...textProps}
     />
   );

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
+import { AppText, BAR_MAX_FONT_SCALE } from './AppText';
 
 import { useFormatters } from '~/hooks/useFormatters';
 
@@ -13,7 +13,12 @@ export function CountBar({ count, maxCount }: { count: number; maxCount: number 
   const percent = count > 0 ? Math.max(MIN_BAR_PERCENT, (count / maxCount) * 100) : 0;
   return (
     <View className="items-end gap-1">
-      <AppText variant="bodyStrong" tone={count > 0 ? 'ink' : 'muted'} isNumeric>
+      <AppText
+        variant="bodyStrong"
+        tone={count > 0 ? 'ink' : 'muted'}
+        isNumeric
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+      >
         {formatCount(count)}
       </AppText>
       <View className="h-1 w-12 items-end rounded-full bg-fill">

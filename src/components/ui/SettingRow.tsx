@@ -22,7 +22,7 @@ export function SettingRow({ label, value, variant = 'navigation', onPress }: Se
         {label}
       </AppText>
       {value !== undefined && (
-        <AppText tone="muted" className="max-w-[45%] text-right">
+        <AppText tone="muted" className="max-w-[45%] shrink-0 text-right">
           {value}
         </AppText>
       )}

@@ -13,15 +13,14 @@ const BACKGROUND_CLASSES = {
 
 export type TagTone = keyof typeof BACKGROUND_CLASSES;
 
-export function Tag({
-  label,
-  icon,
-  tone = 'muted',
-}: {
+interface TagProps {
   label: string;
   icon?: IconName;
   tone?: TagTone;
-}) {
+  maxFontSizeMultiplier?: number;
+}
+
+export function Tag({ label, icon, tone = 'muted', maxFontSizeMultiplier }: TagProps) {
   return (
     <View
       className={clsx(
@@ -30,7 +29,12 @@ export function Tag({
       )}
     >
       {icon && <Icon name={icon} size={14} tone={tone} />}
-      <AppText variant="captionMedium" tone={tone} className="shrink">
+      <AppText
+        variant="captionMedium"
+        tone={tone}
+        className="shrink"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+      >
         {label}
       </AppText>
     </View>
