@@ -48,6 +48,8 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      globalSetup: '<rootDir>/test/browser/support/createRunDirectory.js',
+      globalTeardown: '<rootDir>/test/browser/support/removeRunDirectory.js',
       testMatch: ['<rootDir>/test/{browser,tooling}/**/*.test.ts'],
       moduleNameMapper: { '^~/(.*)$': '<rootDir>/src/$1' },
       transform: { '\\.[jt]sx?$': ['babel-jest', { configFile: false, presets: ['expo'] }] },

@@ -17,7 +17,7 @@ const STRIP_SCREENS: [sceneName: string, colorScheme: ColorScheme][] = [
   ['species', 'light'],
   ['species-detail', 'light'],
   ['gallery', 'light'],
-  ['map-pins', 'dark'],
+  ['species-cards', 'dark'],
 ];
 
 export async function writeReadmeStrip(browser: Browser, origin: string) {

@@ -1,7 +1,8 @@
 import { EMPTY_LOCATION, type Scene } from './scene';
-import { openList, restartOffline } from './steps';
+import { openList, restartOffline, scrollBy } from './steps';
 
 const LIST_TABS = ['species', 'gallery', 'datasets'] as const;
+const SEARCH_URL_PATTERN = /\/v1\/occurrence\/search/;
 
 export const LIST_SCENES: Scene[] = [
   ...LIST_TABS.flatMap((tab): Scene[] => [
@@ -23,6 +24,18 @@ export const LIST_SCENES: Scene[] = [
       },
     },
   ]),
+  {
+    name: 'gallery-next-page-error',
+    settings: { radiusMeters: 100_000 },
+    async show(app) {
+      await openList(app, 'gallery');
+      await app.waitUntilIdle();
+      await app.page.route(SEARCH_URL_PATTERN, (route) => route.fulfill({ status: 429 }));
+      await scrollBy(app, 10_000);
+      await app.waitForText(app.t('failure.busy'));
+      await scrollBy(app, 10_000);
+    },
+  },
   {
     name: 'species-cards',
     settings: { speciesLayout: 'cards' },

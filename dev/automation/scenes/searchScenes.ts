@@ -47,7 +47,7 @@ export const SEARCH_SCENES: Scene[] = [
   {
     name: 'find-results',
     async show(app) {
-      await findSpecies(app, 'Corvus');
+      await findSpecies(app, 'Turdus');
       await app.getItems('species-item').first().waitFor();
     },
   },

@@ -68,6 +68,8 @@ export function Sheet({ title, accessory, onClose, children }: SheetProps) {
           onClose={onClose}
           // The default makes the sheet one accessibility element and hides its controls on iOS.
           accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
           // A horizontal drag belongs to a slider inside the sheet.
           activeOffsetY={[-12, 12]}
           failOffsetX={[-8, 8]}

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { joinLabel } from './joinLabel';
 
 interface SheetActionProps {
   icon: IconName;
@@ -22,8 +23,7 @@ export function SheetAction({
   return (
     <Pressable
       role="button"
-      aria-label={label}
-      accessibilityHint={description}
+      aria-label={joinLabel(label, description)}
       onPress={onPress}
       className="-mx-4 min-h-14 flex-row items-center gap-3 px-4 py-2.5 active:bg-fill"
     >
