@@ -121,6 +121,7 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/withBackupExclusion',
+    './plugins/withRequestConcurrency',
   ],
 };
 

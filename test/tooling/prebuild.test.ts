@@ -40,6 +40,12 @@ test('the iOS app excludes its document directory from backups before launch ret
   );
 });
 
+test('the Android app lifts the request limit per host before React Native loads', () => {
+  expect(
+    readGeneratedFile('android/app/src/main/java/org/nearwild/app/MainApplication.kt'),
+  ).toMatch(/super\.onCreate\(\)[^]*maxRequestsPerHost[^]*loadReactNative\(this\)/);
+});
+
 test('iOS refuses unencrypted connections to the internet', () => {
   expect(readGeneratedFile('ios/Nearwild/Info.plist')).toMatch(
     /<key>NSAllowsArbitraryLoads<\/key>\s*<false\/>/,
