@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit';
+
 import type { GbifClient, RequestOptions } from './client';
 import { GbifError } from './errors';
 
@@ -13,10 +15,12 @@ export interface ImageSize {
 }
 
 function buildImagePath(photo: Photo, { widthPixels, heightPixels, fit }: ImageSize): string {
-  const scale = Math.min(1, MAX_IMAGE_SIDE_PIXELS / Math.max(widthPixels, heightPixels));
+  // A crop must keep its aspect ratio. A bounding box only needs each side limited.
+  const cropScale = Math.min(1, MAX_IMAGE_SIDE_PIXELS / Math.max(widthPixels, heightPixels));
+  const scale = fit === 'crop' ? cropScale : 1;
   // A side of 0 would request the original size.
   const dimensions = [widthPixels, heightPixels]
-    .map((sidePixels) => Math.max(1, Math.round(sidePixels * scale)))
+    .map((sidePixels) => clamp(Math.round(sidePixels * scale), 1, MAX_IMAGE_SIDE_PIXELS))
     .join('x');
   const sizeSegment = fit === 'contain' ? `fit-in/${dimensions}` : dimensions;
   return `/v1/image/cache/${sizeSegment}/occurrence/${photo.occurrenceKey}/media/${photo.mediaHash}`;

@@ -10,7 +10,8 @@ test.each([
   [300, 300, 'crop', '300x300'],
   [167.6, 167.6, 'crop', '168x168'],
   [800, 600, 'contain', 'fit-in/800x600'],
-  [1_170, 2_400, 'contain', 'fit-in/585x1200'],
+  [1_170, 2_400, 'contain', 'fit-in/1170x1200'],
+  [1_170, 2_400, 'crop', '585x1200'],
 ] as const)('buildImageUrl sizes %d x %d %s as %s', (widthPixels, heightPixels, fit, segment) => {
   expect(buildImageUrl('https://gbif.test', PHOTO, { widthPixels, heightPixels, fit })).toBe(
     `https://gbif.test/v1/image/cache/${segment}/occurrence/2005380410/media/${MEDIA_HASH}`,
