@@ -50,11 +50,12 @@ export async function fetchFacets<Name extends FacetName>(
     facetResponseSchema,
     options,
   );
+  const findFacet = (name: Name) => facets.find(({ field }) => field === FACET_FIELDS[name]);
   return {
     totalRecordCount: count,
+    hasFacet: (name: Name) => findFacet(name) !== undefined,
     /** Returns the buckets of a facet by count descending. */
-    getCounts: (name: Name): FacetCount[] =>
-      facets.find(({ field }) => field === FACET_FIELDS[name])?.counts ?? [],
+    getCounts: (name: Name): FacetCount[] => findFacet(name)?.counts ?? [],
   };
 }
 

@@ -2,6 +2,7 @@ import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { GbifClient, QueryParameters, RequestOptions } from '../client';
+import { GbifError } from '../errors';
 import { fetchFacets } from '../occurrenceSearch';
 
 import type { Period } from './dateOrder';
@@ -56,12 +57,16 @@ export async function fetchYearHistogram(search: OccurrenceSearch): Promise<Year
  * bound: startDayOfYear also counts the intervals that start on it, which have no day field.
  */
 export async function fetchMonthAndDayHistograms(search: OccurrenceSearch, year: number) {
-  const { totalRecordCount, getCounts } = await fetchFacets(
+  const { totalRecordCount, hasFacet, getCounts } = await fetchFacets(
     search.client,
     { ...search.parameters, year },
     { month: 12, startDayOfYear: 366 },
     search.options,
   );
+  // GBIF ignores a facet that it does not know. Without days, large months would be skipped.
+  if (getCounts('month').length > 0 && !hasFacet('startDayOfYear')) {
+    throw new GbifError('invalidResponse', `Expected a startDayOfYear facet for year ${year}`);
+  }
   return {
     months: getCounts('month').map(({ key, count }): Bucket => ({
       year,

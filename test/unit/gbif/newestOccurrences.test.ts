@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 
 import { buildMedia, buildOccurrence, buildOccurrences, type FakeOccurrence } from '../../fakeGbif';
 
-import { createTestClient, OPTIONS, QUERY } from './support';
+import { createJsonResponse, createStubClient, createTestClient, OPTIONS, QUERY } from './support';
 
 import { fetchNewestOccurrences, type OccurrenceCursor } from '~/gbif/newestOccurrences';
 
@@ -118,4 +118,20 @@ describe('request counts', () => {
       expect(gbif.requests).toHaveLength(1);
     });
   });
+});
+
+test('a response without the startDayOfYear facet fails instead of skipping a month', async () => {
+  const client = createStubClient(() =>
+    createJsonResponse({
+      count: 100,
+      facets: [
+        { field: 'YEAR', counts: [{ name: '2026', count: 100 }] },
+        { field: 'MONTH', counts: [{ name: '5', count: 100 }] },
+      ],
+    }),
+  );
+
+  await expect(
+    fetchNewestOccurrences(client, { query: QUERY, pageSize: 30 }, null, OPTIONS),
+  ).rejects.toThrow('Expected a startDayOfYear facet for year 2026');
 });
