@@ -1,5 +1,5 @@
 import { buildUrl } from './client';
-import { BACKBONE_CHECKLIST_KEY, getTaxonKeys } from './searchParameters';
+import { BACKBONE_CHECKLIST_KEY, formatYearRange, getTaxonKeys } from './searchParameters';
 
 import type { RecordSelection } from '~/lib/map/pins';
 
@@ -40,7 +40,7 @@ export function buildDensityTileUrl(
       srs: 'EPSG:3857',
       taxonKey: getTileTaxonKey(selection),
       checklistKey: BACKBONE_CHECKLIST_KEY,
-      year: yearRange ? `${yearRange.from},${yearRange.to}` : undefined,
+      year: formatYearRange(yearRange),
       basisOfRecord,
       style: STYLE_NAMES[style],
       bin: 'hex',

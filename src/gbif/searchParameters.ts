@@ -1,7 +1,13 @@
 import type { QueryParameters } from './client';
 
 import { formatDegrees } from '~/lib/coordinates';
-import type { AnimalGroup, Group, SearchFilters, SearchQuery } from '~/lib/searchQuery';
+import type {
+  AnimalGroup,
+  Group,
+  SearchCircle,
+  SearchFilters,
+  SearchQuery,
+} from '~/lib/searchQuery';
 
 export const BACKBONE_CHECKLIST_KEY = 'd7dddbf4-2cf0-4f39-9b2a-bb099caae36c';
 
@@ -31,6 +37,10 @@ export function getTaxonKeys(group: Group, animalGroup: AnimalGroup | null): str
   return group === 'animals' && animalGroup ? ANIMAL_GROUP_KEYS[animalGroup] : KINGDOM_KEYS[group];
 }
 
+export function formatYearRange(yearRange: SearchFilters['yearRange']): string | undefined {
+  return yearRange ? `${yearRange.from},${yearRange.to}` : undefined;
+}
+
 /** Selects the located records of a group that pass the filters, anywhere in the world. */
 export function buildFilterParameters(group: Group, filters: SearchFilters): QueryParameters {
   const { animalGroup, months, yearRange, redListCategories, basisOfRecord } = filters;
@@ -41,16 +51,20 @@ export function buildFilterParameters(group: Group, filters: SearchFilters): Que
     kingdomKey: KINGDOM_KEYS[group],
     taxonKey: animalGroup ? getTaxonKeys(group, animalGroup) : undefined,
     month: months,
-    year: yearRange ? `${yearRange.from},${yearRange.to}` : undefined,
+    year: formatYearRange(yearRange),
     iucnRedListCategory: redListCategories,
     basisOfRecord,
   };
 }
 
+export function formatGeoDistance({ searchCenter, radiusMeters }: SearchCircle): string {
+  const { latitude, longitude } = searchCenter;
+  return `${formatDegrees(latitude)},${formatDegrees(longitude)},${radiusMeters}m`;
+}
+
 export function buildAreaParameters(query: SearchQuery): QueryParameters {
-  const { latitude, longitude } = query.searchCenter;
   return {
-    geoDistance: `${formatDegrees(latitude)},${formatDegrees(longitude)},${query.radiusMeters}m`,
+    geoDistance: formatGeoDistance(query),
     ...buildFilterParameters(query.group, query.filters),
   };
 }

@@ -3,14 +3,15 @@ import { clamp } from 'es-toolkit';
 import type { GbifClient, RequestOptions } from './client';
 import { locatedOccurrenceSchema } from './occurrenceSchemas';
 import { fetchOccurrences } from './occurrenceSearch';
-import { buildFilterParameters } from './searchParameters';
+import { buildFilterParameters, formatGeoDistance } from './searchParameters';
 
 import { formatDegrees, type Bounds } from '~/lib/coordinates';
 import type { OccurrenceRecord } from '~/lib/occurrence';
-import type { Group, SearchFilters } from '~/lib/searchQuery';
+import type { Group, SearchCircle, SearchFilters } from '~/lib/searchQuery';
 
 interface ViewportRequest {
   bounds: Bounds;
+  circle?: SearchCircle;
   group: Group;
   filters: SearchFilters;
   speciesKey: string | null;
@@ -26,12 +27,13 @@ function formatDegreeRange(from: number, to: number, maxDegrees: number): string
 /** Malformed records are dropped, so the next page starts at offset + limit. */
 export function fetchViewportOccurrences(
   client: GbifClient,
-  { bounds, group, filters, speciesKey, offset, limit }: ViewportRequest,
+  { bounds, circle, group, filters, speciesKey, offset, limit }: ViewportRequest,
   options: RequestOptions,
 ): Promise<{ records: OccurrenceRecord[]; totalRecordCount: number; isLastPage: boolean }> {
   const parameters = {
     decimalLatitude: formatDegreeRange(bounds.south, bounds.north, 90),
     decimalLongitude: formatDegreeRange(bounds.west, bounds.east, 180),
+    geoDistance: circle && formatGeoDistance(circle),
     ...buildFilterParameters(group, filters),
     speciesKey: speciesKey ?? undefined,
     offset,

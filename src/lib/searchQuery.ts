@@ -58,6 +58,7 @@ export const searchQuerySchema = z.object({
   filters: searchFiltersSchema,
 });
 export type SearchQuery = z.infer<typeof searchQuerySchema>;
+export type SearchCircle = Pick<SearchQuery, 'searchCenter' | 'radiusMeters'>;
 
 export function countActiveFilters(filters: SearchFilters): number {
   return [

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
+import { buildOccurrences, DEFAULT_LOCATION } from '../fakeGbif';
 import { createFakeLocationService, createFakeNetworkService } from '../fakeServices';
 import { getCircle, layOutMapTab, renderMap } from '../support/mapActions';
 import { advanceTime, createTestServices, renderApp } from '../support/renderApp';
@@ -60,6 +61,18 @@ describe('sheet while zoomed out', () => {
 });
 
 describe('without a map key', () => {
+  test('300 records just outside the circle do not displace one inside it', async () => {
+    const corner = {
+      latitude: DEFAULT_LOCATION.latitude + 0.008,
+      longitude: DEFAULT_LOCATION.longitude + 0.011,
+    };
+    const occurrences = [...buildOccurrences(300, corner), ...buildOccurrences(1)];
+
+    await renderApp({ ...createTestServices({ data: { occurrences } }), MapView: null });
+
+    expect(screen.getByText('1 record within 1 km')).toBeOnTheScreen();
+  });
+
   test('the tab lists the records with a message', async () => {
     await renderApp({ ...createSmallAreaServices(), MapView: null });
 

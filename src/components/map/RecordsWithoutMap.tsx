@@ -17,7 +17,6 @@ import { StateMessage } from '~/components/ui/StateMessage';
 import { usePins } from '~/hooks/map/usePins';
 import { useRecordSelection } from '~/hooks/map/useRecordSelection';
 import { useFormatters } from '~/hooks/useFormatters';
-import { computeDistanceMeters } from '~/lib/coordinates';
 import { getCircleRegion } from '~/lib/map/camera';
 import type { SearchQuery } from '~/lib/searchQuery';
 
@@ -31,16 +30,18 @@ export function RecordsWithoutMap({ searchQuery }: { searchQuery: SearchQuery })
     () => getCircleRegion(searchCenter, radiusMeters),
     [searchCenter, radiusMeters],
   );
-  const pins = usePins(selection, region);
-  const failureMessage = usePinFailureMessage(pins);
-  const records = pins.records.filter(
-    ({ coordinates }) => computeDistanceMeters(searchCenter, coordinates) <= radiusMeters,
+  const circleSelection = useMemo(
+    () => ({ ...selection, circle: { searchCenter, radiusMeters } }),
+    [selection, searchCenter, radiusMeters],
   );
+  const pins = usePins(circleSelection, region);
+  const failureMessage = usePinFailureMessage(pins);
+  const { records, totalRecordCount } = pins;
 
   function renderRecords() {
     if (records.length > 0) {
       const values = { count: records.length, radius: formatRadius(radiusMeters) };
-      const isCapped = pins.totalRecordCount > pins.records.length;
+      const isCapped = totalRecordCount > records.length;
       return (
         <>
           {failureMessage && <PinFailureBanner {...failureMessage} />}

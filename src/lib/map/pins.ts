@@ -5,13 +5,15 @@ import { containsCoordinates } from './bounds';
 
 import type { Bounds } from '~/lib/coordinates';
 import { occurrenceRecordSchema, type OccurrenceRecord } from '~/lib/occurrence';
-import type { Group, SearchFilters } from '~/lib/searchQuery';
+import type { Group, SearchCircle, SearchFilters } from '~/lib/searchQuery';
 
-/** Which records the heatmap and the pins show, independent of the area. */
+/** Which records the heatmap and the pins show, independent of the viewport. */
 export interface RecordSelection {
   group: Group;
   filters: SearchFilters;
   speciesKey: string | null;
+  /** Set by the list that replaces the map. Pins also show records outside the circle. */
+  circle?: SearchCircle;
 }
 
 /** A focused species replaces the criteria that choose among species. */
