@@ -1,6 +1,7 @@
 import { infiniteQueryOptions, queryOptions, skipToken } from '@tanstack/react-query';
 
 import type { CachedSearch } from './cachedSearches';
+import type { QueryKind } from './queryKinds';
 
 import type { GbifClient } from '~/gbif/client';
 import { fetchNewestOccurrences, type OccurrencePage } from '~/gbif/newestOccurrences';
@@ -16,7 +17,7 @@ const LATEST_RECORD_COUNT = 20;
 
 /** Defines a query within a search area. It is skipped while `searchQuery` is null. */
 function defineAreaQuery<TData, TArguments extends string[]>(
-  kind: string,
+  kind: QueryKind,
   fetchValue: (
     request: { client: GbifClient; searchQuery: SearchQuery; signal: AbortSignal },
     ...queryArguments: TArguments

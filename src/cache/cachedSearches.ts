@@ -1,6 +1,8 @@
 import type { Query, QueryClient } from '@tanstack/react-query';
 import { isEqual } from 'es-toolkit';
 
+import type { QueryKind } from './queryKinds';
+
 import { searchQuerySchema, type SearchQuery } from '~/lib/searchQuery';
 
 export interface CachedSearch<TData> {
@@ -12,7 +14,7 @@ export interface CachedSearch<TData> {
 /** Lists the cached results of one area query kind, such as 'ranking'. */
 export function listCachedSearches<TData>(
   queryClient: QueryClient,
-  kind: string,
+  kind: QueryKind,
 ): CachedSearch<TData>[] {
   return queryClient.getQueriesData<TData>({ queryKey: [kind] }).flatMap(([queryKey, data]) => {
     const searchQuery = searchQuerySchema.safeParse(queryKey[1]).data;

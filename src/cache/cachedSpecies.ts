@@ -1,12 +1,14 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { uniqBy } from 'es-toolkit';
 
+import type { QueryKind } from './queryKinds';
+
 import { findSavedValue, type SavedArea } from '~/lib/savedArea';
 import type { CommonNames, SpeciesMatch, SpeciesTaxon } from '~/lib/species';
 
 /** Lists every species whose name is on the phone, in the cache or in a saved area. */
 export function listKnownSpecies(queryClient: QueryClient, savedAreas: SavedArea[]) {
-  const listCachedData = <TData>(kind: string) =>
+  const listCachedData = <TData>(kind: QueryKind) =>
     queryClient.getQueriesData<TData>({ queryKey: [kind] }).flatMap(([, data]) => data ?? []);
 
   // A search result carries its own names, so it comes first among duplicates.

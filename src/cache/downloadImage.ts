@@ -7,8 +7,13 @@ import { getErrorKind } from '~/gbif/errors';
 import { fetchImageBytes } from '~/gbif/images';
 import type { Photo } from '~/lib/occurrence';
 
-/** One image can fail at its publisher's host. This many without a success mean an outage. */
-const MAX_INITIAL_FAILURE_COUNT = 10;
+/**
+ * One image can fail at its publisher's host. This many failures before the first success mean an
+ * outage, and this many timeouts in a row a stalled link.
+ */
+const MAX_FAILURE_COUNT = 10;
+/** A retry within this time continues with the images that are still missing. */
+const IMAGE_RETENTION_MS = 15 * 60_000;
 
 /**
  * Returns a function that downloads one square crop of a batch. It resolves to null when the image
@@ -22,15 +27,15 @@ export function createImageDownloader(
   const size = { widthPixels: sizePixels, heightPixels: sizePixels, fit: 'crop' } as const;
   let hasSucceeded = false;
   let failureCount = 0;
+  let consecutiveTimeoutCount = 0;
 
   return async function downloadImage(photo: Photo): Promise<Uint8Array | null> {
     try {
       const bytes = await observeQuery(
         queryClient,
         {
-          // The query only supplies the retry policy; gcTime 0 keeps the bytes out of the cache.
           queryKey: ['imageBytes', photo, sizePixels],
-          gcTime: 0,
+          gcTime: IMAGE_RETENTION_MS,
           queryFn: (context) =>
             fetchImageBytes(gbifClient, photo, size, {
               signal: context.signal,
@@ -40,12 +45,15 @@ export function createImageDownloader(
         signal,
       );
       hasSucceeded = true;
+      consecutiveTimeoutCount = 0;
       return bytes;
     } catch (error) {
       const kind = getErrorKind(error);
       if (kind !== 'notFound') failureCount += 1;
-      const isOutage = !hasSucceeded && failureCount >= MAX_INITIAL_FAILURE_COUNT;
-      if (signal.aborted || kind === 'network' || isOutage) throw error;
+      if (kind === 'timeout') consecutiveTimeoutCount += 1;
+      const isOutage = !hasSucceeded && failureCount >= MAX_FAILURE_COUNT;
+      const isStalled = consecutiveTimeoutCount >= MAX_FAILURE_COUNT;
+      if (signal.aborted || kind === 'network' || isOutage || isStalled) throw error;
       return null;
     }
   };

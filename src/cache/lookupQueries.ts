@@ -1,12 +1,14 @@
 import { queryOptions } from '@tanstack/react-query';
 
+import type { QueryKind } from './queryKinds';
+
 import type { GbifClient, RequestOptions } from '~/gbif/client';
 import { fetchDataset, fetchOrganizationTitle } from '~/gbif/datasets';
 import { fetchCommonNames, fetchSpeciesProfile, fetchSpeciesTaxon } from '~/gbif/species';
 
 /** Defines a query by one GBIF key. It does not depend on the area, so every search shares it. */
 function defineLookupQuery<TData>(
-  kind: string,
+  kind: QueryKind,
   fetchValue: (client: GbifClient, key: string, options: RequestOptions) => Promise<TData>,
 ) {
   return (client: GbifClient, key: string, { isBackground = false } = {}) =>

@@ -21,19 +21,24 @@ function createPagedSchema(pageSchema: z.ZodType) {
 }
 
 /** Data schemas by query kind, the first element of a query key. Other kinds stay in memory. */
-export const PERSISTED_SCHEMAS = new Map<unknown, z.ZodType>([
-  ['ranking', areaRankingSchema],
-  ['firstGalleryPage', occurrencePageSchema],
-  ['laterGalleryPages', createPagedSchema(occurrencePageSchema)],
-  ['pins', createPagedSchema(pinPageSchema)],
-  ['speciesStatistics', speciesStatisticsSchema],
-  ['speciesPhotos', z.array(z.object({ photo: photoSchema, isNearby: z.boolean() }))],
-  ['latestRecords', z.array(occurrenceRecordSchema)],
-  ['datasetContribution', datasetContributionSchema],
-  ['speciesSearch', z.array(speciesMatchSchema)],
-  ['speciesProfile', speciesProfileSchema],
-  ['speciesTaxon', speciesTaxonSchema],
-  ['commonNames', commonNamesSchema],
-  ['dataset', datasetSchema],
-  ['organizationTitle', z.string()],
-]);
+export const PERSISTED_SCHEMAS = {
+  ranking: areaRankingSchema,
+  firstGalleryPage: occurrencePageSchema,
+  laterGalleryPages: createPagedSchema(occurrencePageSchema),
+  pins: createPagedSchema(pinPageSchema),
+  speciesStatistics: speciesStatisticsSchema,
+  speciesPhotos: z.array(z.object({ photo: photoSchema, isNearby: z.boolean() })),
+  latestRecords: z.array(occurrenceRecordSchema),
+  datasetContribution: datasetContributionSchema,
+  speciesSearch: z.array(speciesMatchSchema),
+  speciesProfile: speciesProfileSchema,
+  speciesTaxon: speciesTaxonSchema,
+  commonNames: commonNamesSchema,
+  dataset: datasetSchema,
+  organizationTitle: z.string(),
+};
+
+/** Returns undefined for a kind that stays in memory, and for a corrupt one. */
+export function getPersistedSchema(kind: unknown): z.ZodType | undefined {
+  return Object.entries(PERSISTED_SCHEMAS).find(([name]) => name === kind)?.[1];
+}

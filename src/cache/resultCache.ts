@@ -5,7 +5,7 @@ import {
 import { hashKey, QueryClient, type Query } from '@tanstack/react-query';
 
 import { createBoundedStorage } from './boundedStorage';
-import { CACHE_FORMAT_VERSION, PERSISTED_SCHEMAS } from './persistedSchemas';
+import { CACHE_FORMAT_VERSION, getPersistedSchema } from './persistedSchemas';
 import { getRetryDelayMs, shouldRetryRequest } from './retryPolicy';
 
 import type { KeyValueStorage } from '~/services/types';
@@ -27,7 +27,7 @@ function parseRow(value: string): PersistedQuery {
   if (hashKey(row.queryKey) !== row.queryHash || isOutdated(row.state.dataUpdatedAt)) {
     throw new Error(`Cache row ${row.queryHash} has an invalid queryKey or dataUpdatedAt`);
   }
-  if (!PERSISTED_SCHEMAS.get(row.queryKey[0])?.safeParse(row.state.data).success) {
+  if (!getPersistedSchema(row.queryKey[0])?.safeParse(row.state.data).success) {
     throw new Error(`Cache row ${row.queryHash} does not match the schema of its query kind`);
   }
   return row;
@@ -78,7 +78,7 @@ export function createResultCache(keyValueStorage: KeyValueStorage) {
     if (event.type === 'observerAdded') storage.markUsed(getRowKey(event.query));
     const isFetched =
       event.type === 'updated' && event.action.type === 'success' && !event.action.manual;
-    if (isFetched && PERSISTED_SCHEMAS.has(event.query.queryKey[0])) {
+    if (isFetched && getPersistedSchema(event.query.queryKey[0])) {
       void persister.persistQuery(event.query);
     }
   });

@@ -1,13 +1,12 @@
 import { fromByteArray } from 'base64-js';
 
+import { createBulkLookup } from '~/cache/bulkLookup';
 import { createImageDownloader } from '~/cache/downloadImage';
 import {
   buildCommonNamesQuery,
   buildSpeciesProfileQuery,
   type LookupQueryBuilder,
 } from '~/cache/lookupQueries';
-import { observeQuery } from '~/cache/observeQuery';
-import { getErrorKind } from '~/gbif/errors';
 import { buildSpeciesPageUrl } from '~/gbif/pageUrls';
 import type { ChecklistRow } from '~/lib/checklist';
 import { formatPhotoCredit, parseLicense } from '~/lib/license';
@@ -35,24 +34,18 @@ export async function collectChecklistRows(
   entries: FacetCount[],
   { includesPhotos, signal, onProgress }: CollectOptions,
 ): Promise<ChecklistRow[]> {
-  const { gbifClient, queryClient, savedAreaFiles } = runtime;
+  const { savedAreaFiles } = runtime;
   const { areas } = runtime.savedAreaStore.getState();
   const { nameLanguage } = runtime.settingsStore.getState();
   const { isOnline } = runtime.networkStore.getState();
+  const lookUpValue = createBulkLookup(runtime, signal);
   const downloadImage = createImageDownloader(runtime, { sizePixels: PHOTO_SIZE_PIXELS, signal });
   const savedKeys = new Set(areas.flatMap(({ ranking }) => ranking.species.map(({ key }) => key)));
   let completedCount = 0;
 
   /** Resolves to undefined for a key that GBIF does not know, now or when an area was saved. */
   async function lookUpSpecies<TData>(buildQuery: LookupQueryBuilder<TData>, key: string) {
-    if (savedKeys.has(key)) return undefined;
-    try {
-      const query = buildQuery(gbifClient, key, { isBackground: true });
-      return await observeQuery(queryClient, query, signal);
-    } catch (error) {
-      if (getErrorKind(error) === 'notFound') return undefined;
-      throw error;
-    }
+    return savedKeys.has(key) ? undefined : lookUpValue(buildQuery, key);
   }
 
   async function readSavedImage(photoId: string): Promise<string | null> {

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { uniq } from 'es-toolkit';
 
 import { buildFirstGalleryPageQuery, buildRankingQuery } from '~/cache/areaQueries';
+import { createBulkLookup } from '~/cache/bulkLookup';
 import {
   buildCommonNamesQuery,
   buildDatasetQuery,
@@ -11,7 +12,6 @@ import {
 } from '~/cache/lookupQueries';
 import { observeQuery } from '~/cache/observeQuery';
 import type { GbifClient } from '~/gbif/client';
-import { getErrorKind } from '~/gbif/errors';
 import type { SavedAreaContent } from '~/lib/savedArea';
 import type { SearchQuery } from '~/lib/searchQuery';
 
@@ -48,19 +48,16 @@ export async function fetchAreaContent(
   // Each species has a profile and names; each dataset has a description and at most one publisher.
   const maxLookupCount = 2 * (speciesKeys.length + datasetKeys.length);
   let completedLookupCount = 0;
+  const lookUpValue = createBulkLookup({ gbifClient, queryClient }, signal);
 
   async function fetchByKey<TData>(buildQuery: LookupQueryBuilder<TData>, keys: string[]) {
     const valueByKey: Record<string, TData> = {};
     await Promise.all(
       keys.map(async (key) => {
-        try {
-          const query = buildQuery(gbifClient, key, { isBackground: true });
-          valueByKey[key] = await observeQuery(queryClient, query, signal);
-        } catch (error) {
-          if (getErrorKind(error) !== 'notFound') throw error;
-        }
+        const value = await lookUpValue(buildQuery, key);
+        if (value !== undefined) valueByKey[key] = value;
         completedLookupCount += 1;
-        onProgress(valueByKey[key] ?? null, completedLookupCount / maxLookupCount);
+        onProgress(value ?? null, completedLookupCount / maxLookupCount);
       }),
     );
     return valueByKey;

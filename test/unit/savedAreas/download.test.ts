@@ -1,13 +1,20 @@
-import { countBy, range } from 'es-toolkit';
+import { countBy, intersection, range } from 'es-toolkit';
 
 import { buildMedia, buildOccurrence } from '../../fakeGbif';
 import { createSpeciesRichArea, TRIP_SPECIES_KEYS } from '../../support/tripArea';
 
 import { createContext, isImageUrl, loadAreas, REQUEST, waitForDownload } from './support';
 
+import { buildSpeciesProfileQuery } from '~/cache/lookupQueries';
 import { countMissingPhotos } from '~/lib/savedArea';
 
 const { tit } = TRIP_SPECIES_KEYS;
+
+const isProfileUrl = ({ searchParams }: URL) => searchParams.has('speciesKey');
+
+function listImageUrls(requests): string[] {
+  return requests.filter(({ url }) => isImageUrl(url)).map(({ url }) => url.href);
+}
 
 function getQueueName(url: URL): string {
   if (isImageUrl(url)) return 'image';
@@ -102,6 +109,52 @@ describe('a download', () => {
 
     expect(getState()).toMatchObject({ areas: [], download: { failure } });
     expect(fileStorage.files.size).toBe(0);
+  });
+
+  test('fails as timeout when the link stalls after the first image', async () => {
+    const { gbif, getState, downloadArea } = await createContext({
+      data: createSpeciesRichArea(30),
+    });
+    gbif.addFault({ type: 'delay', delayMs: 0 }, { matches: isImageUrl, count: 1 });
+    gbif.addFault({ type: 'hang' }, { matches: isImageUrl });
+
+    await downloadArea();
+    await waitForDownload();
+
+    expect(getState()).toMatchObject({ areas: [], download: { failure: 'timeout' } });
+  });
+
+  test('lets a visible row load its profile before the queued ones', async () => {
+    const { gbif, runtime, getState } = await createContext({ data: createSpeciesRichArea(100) });
+    gbif.addFault({ type: 'delay', delayMs: 100 }, { matches: isProfileUrl });
+    getState().startDownload(REQUEST);
+    await jest.advanceTimersByTimeAsync(50);
+    const { species } = runtime.queryClient.getQueryData(['ranking', REQUEST.searchQuery]);
+    const query = buildSpeciesProfileQuery(runtime.gbifClient, species[90].key);
+
+    void runtime.queryClient.query(query);
+    await waitForDownload();
+
+    const requestedKeys = gbif.requests
+      .filter(({ url }) => isProfileUrl(url))
+      .map(({ url }) => url.searchParams.get('speciesKey'));
+    expect(requestedKeys.indexOf(species[90].key)).toBe(8);
+  });
+
+  test('repeats no completed image in a retry', async () => {
+    const { gbif, getState, downloadArea } = await createContext();
+    // Images load in pairs, so the fifth is still in flight when the sixth fails.
+    gbif.addFault({ type: 'delay', delayMs: 100 }, { matches: isImageUrl, count: 5 });
+    gbif.addFault({ type: 'networkFailure' }, { matches: isImageUrl, count: 1 });
+    await downloadArea();
+    const completedUrls = listImageUrls(gbif.requests).slice(0, 4);
+    gbif.requests.length = 0;
+
+    await downloadArea();
+
+    expect(getState().areas).toHaveLength(1);
+    expect(completedUrls).toHaveLength(4);
+    expect(intersection(completedUrls, listImageUrls(gbif.requests))).toEqual([]);
   });
 
   test('repeats no completed look-up in a retry', async () => {
