@@ -7,13 +7,14 @@ import { useAppRuntime, useToast } from './useAppRuntime';
 /** Returns the size of the cached results and the action that clears everything cached. */
 export function useCacheControl() {
   const { t } = useTranslation();
-  const { services, resultCache, locationStore } = useAppRuntime();
+  const { services, resultCache, locationStore, imageCacheStore } = useAppRuntime();
   const showToast = useToast((state) => state.showToast);
   const [byteCount, setByteCount] = useState(resultCache.getByteCount);
 
   useFocusEffect(useCallback(() => setByteCount(resultCache.getByteCount()), [resultCache]));
 
   async function clearCache() {
+    imageCacheStore.setState(({ clearCount }) => ({ clearCount: clearCount + 1 }));
     try {
       await Promise.all([
         resultCache.clear(),

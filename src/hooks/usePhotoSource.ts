@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { PixelRatio } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useAppRuntime, useIsOnline, useSavedAreas } from './useAppRuntime';
 
@@ -18,14 +19,15 @@ export interface PhotoLayout {
  * a saved area. `source` is undefined once every candidate has failed.
  */
 export function usePhotoSource(photo: Photo | null | undefined, layout: PhotoLayout) {
-  const { services, savedAreaFiles } = useAppRuntime();
+  const { services, savedAreaFiles, imageCacheStore } = useAppRuntime();
+  const refreshCount = useStore(imageCacheStore, (state) => state.refreshCount);
   const isOnline = useIsOnline();
   const photoId = photo && getPhotoId(photo);
   const savedAreaId = useSavedAreas(
     ({ areas }) => photoId && areas.find((area) => photoId in area.imageByteCounts)?.id,
   );
-  // Failures belong to one photo and network status: a recycled cell and a reconnect start anew.
-  const attemptKey = `${photoId}-${isOnline}`;
+  // A recycled cell, a reconnect and a refresh each start again with the first candidate.
+  const attemptKey = `${photoId}-${isOnline}-${refreshCount}`;
   const [failures, setFailures] = useState({ attemptKey, count: 0 });
   const failureCount = failures.attemptKey === attemptKey ? failures.count : 0;
 

@@ -10,7 +10,7 @@ import { buildSearchQuery } from '~/stores/currentSearch';
  * set, and when there is no valid fix.
  */
 export function useRefresh({ relocates = false } = {}) {
-  const { queryClient, settingsStore, locationStore } = useAppRuntime();
+  const { queryClient, settingsStore, locationStore, imageCacheStore } = useAppRuntime();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refresh() {
@@ -19,6 +19,7 @@ export function useRefresh({ relocates = false } = {}) {
     const usesDevicePosition = settingsStore.getState().manualSearchCenter === null;
     if (usesDevicePosition && (relocates || !fix || failure)) await locate();
 
+    imageCacheStore.setState(({ refreshCount }) => ({ refreshCount: refreshCount + 1 }));
     const searchQuery = buildSearchQuery(settingsStore.getState(), locationStore.getState());
     if (searchQuery) await invalidateSearch(queryClient, searchQuery);
     setIsRefreshing(false);

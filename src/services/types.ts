@@ -75,7 +75,6 @@ export interface Services {
   shareFile(file: SharedFile): Promise<void>;
   /** Opens the system's print dialog. Resolves also when the user cancels it. */
   printHtml(html: string): Promise<void>;
-  /** Clears cached images and cached density tiles. */
   clearImageCache(): Promise<void>;
   /** Null in a build without the platform's Google Maps key, where mounting the map crashes. */
   MapView: ComponentType<MapViewProps> | null;

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand';
 
+import { createImageCacheStore } from './imageCacheStore';
 import { createLoadStateStore } from './loadStateStore';
 import { loadLocationStore } from './locationStore';
 import { createMapFocusStore } from './mapFocusStore';
@@ -61,6 +62,7 @@ export async function loadAppRuntime(services: Services) {
     savedAreaStore,
     toastStore,
     loadStateStore: createLoadStateStore(),
+    imageCacheStore: createImageCacheStore(),
     mapFocusStore: createMapFocusStore(),
     networkStore: createStore(() => ({ isOnline: true })),
 

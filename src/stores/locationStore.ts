@@ -17,7 +17,7 @@ export interface LocationState {
   isLocating: boolean;
   failure: LocationFailure | null;
   fix: (LocationFix & { fixedAt: number }) | null;
-  /** The rounded position of an earlier launch. It selects cached results and starts no search. */
+  /** The rounded position of an earlier launch. It selects cached results; no tab sends it. */
   lastPosition: Coordinates | null;
   checkPermission(): Promise<void>;
   requestPermission(): Promise<void>;

@@ -100,7 +100,8 @@ export async function loadSavedAreaStore(options: SavedAreaStoreOptions) {
 
       startDownload(request) {
         abortController.abort();
-        const controller = (abortController = new AbortController());
+        const controller = new AbortController();
+        abortController = controller;
         set({ download: { request, fraction: 0, byteCount: 0, failure: null } });
         void getChangeQueue(request.id).add(() => runDownload(request, controller));
       },

@@ -152,3 +152,14 @@ describe('focused species', () => {
     expect(getTileParameters().has('taxonKey')).toBe(false);
   });
 });
+
+test('"Clear cached results" replaces the map, which discards its tiles', async () => {
+  await renderMap();
+  const previousMap = screen.UNSAFE_getByType(MapView).instance;
+  await openTab('about');
+
+  await pressControl(/^Clear cached results/);
+  await openTab('map');
+
+  expect(screen.UNSAFE_getByType(MapView).instance === previousMap).toBe(false);
+});

@@ -172,6 +172,16 @@ describe('rows', () => {
     expect(row.getByTestId('photo-placeholder', INCLUDE_HIDDEN)).toBeOnTheScreen();
     expect(getItemLabels('species-item')).toEqual(SMALL_AREA_LABELS);
   });
+
+  test('pull to refresh requests a failed thumbnail again', async () => {
+    await renderTab('species');
+    const row = within(screen.getAllByTestId('species-item')[0]);
+    fireEvent(row.getByTestId('photo', INCLUDE_HIDDEN), 'error', { nativeEvent: {} });
+
+    await pullToRefresh('species-list');
+
+    expect(row.getByTestId('photo', INCLUDE_HIDDEN)).toBeOnTheScreen();
+  });
 });
 
 describe('empty results', () => {

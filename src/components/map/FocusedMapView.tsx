@@ -1,7 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useState, type ComponentType } from 'react';
 import { Platform } from 'react-native';
+import { useStore } from 'zustand';
 
+import { useAppRuntime } from '~/hooks/useAppRuntime';
 import type { MapViewProps } from '~/services/mapView';
 
 interface FocusedMapViewProps extends MapViewProps {
@@ -19,14 +21,17 @@ const FreezableMapView = memo(
 /**
  * Passes props to the map only while its screen is focused, so that a hidden map loads no tiles.
  * Android recreates a map that was hidden and restores its old children asynchronously, which loses
- * any change made meanwhile. It therefore gets a new map on each focus.
+ * any change made meanwhile. It therefore gets a new map on each focus. iOS gets one only after the
+ * cache was cleared, which discards the tiles that the map holds.
  */
 export function FocusedMapView(props: FocusedMapViewProps) {
   const isFocused = useIsFocused();
-  const [focus, setFocus] = useState({ isFocused, count: 0 });
-  if (isFocused !== focus.isFocused) {
-    setFocus({ isFocused, count: focus.count + (isFocused ? 1 : 0) });
+  const clearCount = useStore(useAppRuntime().imageCacheStore, (state) => state.clearCount);
+  const [wasFocused, setWasFocused] = useState(isFocused);
+  const [mapKey, setMapKey] = useState(clearCount);
+  if (isFocused !== wasFocused) {
+    setWasFocused(isFocused);
+    if (isFocused) setMapKey(Platform.OS === 'android' ? mapKey + 1 : clearCount);
   }
-  const key = Platform.OS === 'android' ? focus.count : 0;
-  return <FreezableMapView key={key} {...props} isFrozen={!isFocused} />;
+  return <FreezableMapView key={mapKey} {...props} isFrozen={!isFocused} />;
 }
