@@ -8,7 +8,9 @@ import { View } from 'react-native';
 
 import { ErrorFallback } from '~/components/ui/ErrorFallback';
 import { ToastOverlay } from '~/components/ui/ToastOverlay';
+import { useAppLanguage } from '~/hooks/useAppLanguage';
 import { useSettings } from '~/hooks/useAppRuntime';
+import { useCacheExpiry } from '~/hooks/useCacheExpiry';
 import { useDeviceEvents } from '~/hooks/useDeviceEvents';
 import { RootNavigator } from '~/navigation/RootNavigator';
 import { useTheme } from '~/theme/theme';
@@ -18,6 +20,8 @@ export function AppShell() {
   const appearance = useSettings((state) => state.appearance);
   const { isDark, colors, variables } = useTheme();
   const isAppearanceApplied = appearance === 'system' || isDark === (appearance === 'dark');
+  useAppLanguage();
+  useCacheExpiry();
   useDeviceEvents();
 
   useLayoutEffect(() => colorScheme.set(appearance), [appearance]);

@@ -43,3 +43,8 @@ export function useToast<T>(selector: (state: ToastState) => T): T {
 export function useIsOnline(): boolean {
   return useStore(useAppRuntime().networkStore, (state) => state.isOnline);
 }
+
+/** True while a chosen search center replaces the device's position. */
+export function useHasManualCenter(): boolean {
+  return useSettings((state) => state.manualSearchCenter !== null);
+}

@@ -5,6 +5,7 @@ import { useAppRuntime, useIsOnline, useSavedAreas } from './useAppRuntime';
 import type { CurrentSearch } from './useCurrentSearch';
 
 import { listCachedSearches, type CachedSearch } from '~/cache/cachedSearches';
+import type { QueryKind } from '~/cache/queryKinds';
 import { getRequestFailure } from '~/cache/retryPolicy';
 import { computeDistanceMeters } from '~/lib/coordinates';
 import {
@@ -38,8 +39,7 @@ export interface AreaResult<TData> {
 interface AreaResultOptions<TData> {
   /** The tab whose header reports the load state. */
   tab?: DataTab;
-  /** The first element of the query's key. */
-  kind: string;
+  kind: QueryKind;
   search: CurrentSearch;
   query: UseQueryResult<TData>;
   selectSavedData: (area: SavedArea) => TData;
@@ -47,7 +47,7 @@ interface AreaResultOptions<TData> {
 }
 
 /** A fallback is read from the cache without an observer, so nothing else reports its expiry. */
-function useRenderOnRemoval(kind: string) {
+function useRenderOnRemoval(kind: QueryKind) {
   const queryCache = useAppRuntime().queryClient.getQueryCache();
   const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
   useEffect(

@@ -7,8 +7,8 @@ import { useSearchDescription } from './useSearchDescription';
 
 import { getRequestFailure } from '~/cache/retryPolicy';
 import { collectChecklistRows } from '~/checklist/collectChecklistRows';
-import { describeSpeciesCount } from '~/checklist/describeSpeciesCount';
 import { GbifError } from '~/gbif/errors';
+import { describeSpeciesCount } from '~/i18n/describeSpeciesCount';
 import type { ChecklistRow } from '~/lib/checklist';
 import { buildChecklistCsv } from '~/lib/checklistCsv';
 import { buildChecklistHtml } from '~/lib/checklistHtml';
@@ -57,7 +57,8 @@ export function useChecklistExport(snapshot: AreaSnapshot<AreaRanking>, onExport
   }
 
   async function exportChecklist(format: 'html' | 'csv') {
-    const controller = (abortControllerRef.current = new AbortController());
+    const controller = new AbortController();
+    abortControllerRef.current = controller;
     const { signal } = controller;
     setFailureMessage(null);
     setFraction(0);

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useDebounce } from 'use-debounce';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useLocation, useSettings } from './useAppRuntime';
+import { useHasManualCenter, useLocation, useSettings } from './useAppRuntime';
 
 import { buildSearchQuery } from '~/stores/currentSearch';
 
@@ -30,7 +30,7 @@ export function useSearchQuery() {
 
 /** True while the permission screen replaces the data tabs. */
 export function useNeedsLocationPermission(): boolean {
-  const hasManualCenter = useSettings((state) => state.manualSearchCenter !== null);
+  const hasManualCenter = useHasManualCenter();
   const isGranted = useLocation((state) => state.permission === 'granted');
   return !hasManualCenter && !isGranted;
 }
@@ -44,7 +44,7 @@ export function useCurrentSearch() {
   const criteria = useSearchCriteria();
   const [debouncedCriteria] = useDebounce(criteria, DEBOUNCE_MS);
   const isFocused = useIsFocused();
-  const hasManualCenter = useSettings((state) => state.manualSearchCenter !== null);
+  const hasManualCenter = useHasManualCenter();
   const hasFix = useLocation((state) => state.fix !== null);
   const failure = useLocation((state) => state.failure);
   const locationFailure = hasManualCenter ? null : failure;

@@ -6,7 +6,7 @@ import { useFormatters } from './useFormatters';
 import { computeDistanceMeters } from '~/lib/coordinates';
 import { formatEventDate } from '~/lib/dates';
 import type { OccurrenceRecord } from '~/lib/occurrence';
-import { formatEnumValue } from '~/lib/recordText';
+import { formatEnumValue, getRecordName } from '~/lib/recordText';
 
 /** Returns a record's name, date, basis and distance from the search center as display text. */
 export function useRecordText(record: OccurrenceRecord, dateStyle: 'long' | 'short') {
@@ -17,10 +17,9 @@ export function useRecordText(record: OccurrenceRecord, dateStyle: 'long' | 'sho
   const basisLabels: Record<string, string> = t('basisOfRecord', { returnObjects: true });
 
   return {
-    scientificName: record.speciesName ?? record.scientificName,
+    scientificName: getRecordName(record),
     date: formatEventDate(record.eventDate, locale, dateStyle) ?? t('record.dateUnknown'),
     basis: basisLabels[record.basisOfRecord] ?? formatEnumValue(record.basisOfRecord),
-    distanceMeters,
     distance: distanceMeters === undefined ? undefined : formatDistance(distanceMeters),
   };
 }

@@ -70,7 +70,7 @@ export function useSpeciesSearch(inputText: string) {
     searchQuery: countedQuery,
     failure: remoteSearch.data ? null : failure,
     isSearching: !remoteSearch.data && !failure,
-    // Without a current position, the retry requests one; the stored position is never sent.
+    // Without a current position, the retry requests one instead of sending the stored position.
     retry: canFetch ? remoteSearch.retry : refresh,
   };
 }

@@ -4,7 +4,7 @@ import type { ChecklistRow } from './checklist';
 import { CHECKLIST_STYLES } from './checklistStyles';
 import { formatCount } from './numbers';
 import { splitScientificName } from './scientificName';
-import { THREATENED_CATEGORIES } from './species';
+import { isThreatened } from './species';
 
 interface ChecklistText {
   /** The BCP 47 tag of the app language. */
@@ -43,8 +43,8 @@ function renderPhoto(row: ChecklistRow): string {
 }
 
 function renderBadge({ redListCategory }: ChecklistRow): string {
-  const category = THREATENED_CATEGORIES.find((code) => code === redListCategory);
-  return category ? `<span class="badge">IUCN ${category}</span>` : '';
+  if (!redListCategory || !isThreatened(redListCategory)) return '';
+  return `<span class="badge">IUCN ${redListCategory}</span>`;
 }
 
 function renderSpecies(row: ChecklistRow, language: string): string {

@@ -1,4 +1,4 @@
-import { orderBy, uniqBy, upperFirst } from 'es-toolkit';
+import { orderBy, uniq, uniqBy, upperFirst } from 'es-toolkit';
 
 import { NAME_LANGUAGES } from './nameLanguages';
 import type { CommonNames } from './species';
@@ -44,9 +44,9 @@ function splitNames({ vernacularName }: VernacularNameEntry): string[] {
 
 /** Returns the most frequent spelling, and one in all capitals only when there is no other. */
 function selectSpelling(spellings: string[]): string {
-  const candidates = [...groupInOrder(spellings, String)].map(([spelling, { length }]) => ({
+  const candidates = uniq(spellings).map((spelling) => ({
     spelling,
-    count: length,
+    count: spellings.filter((other) => other === spelling).length,
   }));
   const [preferred] = orderBy(
     candidates,

@@ -20,3 +20,8 @@ export function buildCitation(record: OccurrenceRecord, datasetTitle: string): s
   const accessDate = formatIsoDate(record.fetchedAt);
   return `${name}. Occurrence ${record.key}, dataset ${datasetTitle}, accessed ${accessDate} via the open biodiversity database.`;
 }
+
+/** Returns the binomial, or the name of a record that is identified above species rank. */
+export function getRecordName(record: OccurrenceRecord): string | null {
+  return record.speciesName ?? record.scientificName;
+}

@@ -1,11 +1,8 @@
-import { isEqual } from 'es-toolkit';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipGroup } from './ChipGroup';
+import { PresetPicker } from './PresetPicker';
 import { YearSlider } from './YearSlider';
 
-import { Chip } from '~/components/ui/Chip';
 import type { SearchFilters } from '~/lib/searchQuery';
 
 /** An earlier start would make one year narrower than 2 pt on the slider. */
@@ -21,19 +18,15 @@ interface YearFilterProps {
 
 export function YearFilter({ yearRange, onChange }: YearFilterProps) {
   const { t } = useTranslation();
-  const [hasChosenCustom, setHasChosenCustom] = useState(false);
   const currentYear = new Date().getFullYear();
   const presets = [
-    { label: t('filters.anyTime'), yearRange: null },
+    { label: t('filters.anyTime'), value: null },
     // The range starts `count` years back, so that it covers that many whole years in January too.
     ...PRESET_YEAR_COUNTS.map((count) => ({
       label: t('filters.lastYears', { count }),
-      yearRange: { from: currentYear - count, to: currentYear },
+      value: { from: currentYear - count, to: currentYear },
     })),
   ];
-  const selectedPreset = hasChosenCustom
-    ? undefined
-    : presets.find((preset) => isEqual(preset.yearRange, yearRange));
   const { from, to } = yearRange ?? { from: EARLIEST_YEAR, to: currentYear };
   const sliders = [
     {
@@ -48,31 +41,16 @@ export function YearFilter({ yearRange, onChange }: YearFilterProps) {
     },
   ];
 
-  function changeRange(range: YearRange, isCustom: boolean) {
-    setHasChosenCustom(isCustom);
-    onChange(range);
-  }
-
   return (
-    <>
-      <ChipGroup role="radiogroup" title={t('filters.recorded')}>
-        {presets.map((preset) => (
-          <Chip
-            key={preset.label}
-            role="radio"
-            label={preset.label}
-            isSelected={preset === selectedPreset}
-            onPress={() => changeRange(preset.yearRange, false)}
-          />
-        ))}
-        <Chip
-          role="radio"
-          label={t('filters.chooseYears')}
-          isSelected={!selectedPreset}
-          onPress={() => changeRange({ from, to }, true)}
-        />
-      </ChipGroup>
-      {!selectedPreset &&
+    <PresetPicker
+      title={t('filters.recorded')}
+      presets={presets}
+      customLabel={t('filters.chooseYears')}
+      value={yearRange}
+      customValue={{ from, to }}
+      onChange={onChange}
+    >
+      {(changeRange) =>
         sliders.map(({ label, year, getRange }) => (
           <YearSlider
             key={label}
@@ -80,9 +58,10 @@ export function YearFilter({ yearRange, onChange }: YearFilterProps) {
             year={year}
             minimumYear={EARLIEST_YEAR}
             maximumYear={currentYear}
-            onChange={(value) => changeRange(getRange(value), true)}
+            onChange={(value) => changeRange(getRange(value))}
           />
-        ))}
-    </>
+        ))
+      }
+    </PresetPicker>
   );
 }

@@ -5,14 +5,14 @@ import { BAR_MAX_FONT_SCALE } from '~/components/ui/AppText';
 import { Banner } from '~/components/ui/Banner';
 import { ContentColumn } from '~/components/ui/ContentColumn';
 import { Tag } from '~/components/ui/Tag';
-import { useLocation, useSettings } from '~/hooks/useAppRuntime';
+import { useHasManualCenter, useLocation, useSettings } from '~/hooks/useAppRuntime';
 
 const MAX_ACCURACY_METERS = 1_000;
 
 /** Shows that a chosen place is active, or warns that the fix is too coarse for the radius. */
 export function LocationNotice() {
   const { t } = useTranslation();
-  const hasManualCenter = useSettings((state) => state.manualSearchCenter !== null);
+  const hasManualCenter = useHasManualCenter();
   const setManualSearchCenter = useSettings((state) => state.setManualSearchCenter);
   const radiusMeters = useSettings((state) => state.radiusMeters);
   const accuracyMeters = useLocation((state) => state.fix?.accuracyMeters ?? 0);

@@ -67,6 +67,7 @@ export function RecordsInView(props: RecordsInViewProps) {
 
   const showsBody = isExpanded || !layout.isCompact;
   const showAll = selectedRecords && { label: t('map.showAll'), onPress: onClearSelection };
+  const collapsedRowCount = showsBody ? COLLAPSED_ROW_COUNT : 0;
   return (
     <>
       <MapSheetHeader
@@ -80,7 +81,7 @@ export function RecordsInView(props: RecordsInViewProps) {
         key={selectedRecords?.[0]?.key}
         records={selectedRecords ?? records}
         searchCenter={searchCenter}
-        uncoveredRowCount={isExpanded ? undefined : showsBody ? COLLAPSED_ROW_COUNT : 0}
+        uncoveredRowCount={isExpanded ? undefined : collapsedRowCount}
         renderScrollComponent={SheetScrollView}
       />
     </>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LicenseRow } from './LicenseRow';
 
 import { FieldRow } from '~/components/ui/FieldRow';
-import { useSettings } from '~/hooks/useAppRuntime';
+import { useHasManualCenter } from '~/hooks/useAppRuntime';
 import { useSearchQuery } from '~/hooks/useCurrentSearch';
 import { useDataset } from '~/hooks/useDataset';
 import { useFormatters } from '~/hooks/useFormatters';
@@ -20,7 +20,7 @@ export function RecordFields({ record }: { record: OccurrenceRecord }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const searchQuery = useSearchQuery();
-  const hasManualCenter = useSettings((state) => state.manualSearchCenter !== null);
+  const hasManualCenter = useHasManualCenter();
   const { formatDistance } = useFormatters();
   const { date, basis, distance } = useRecordText(record, 'long');
   const { title, isLoading } = useDataset(datasetKey);

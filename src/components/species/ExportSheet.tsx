@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { describeSpeciesCount } from '~/checklist/describeSpeciesCount';
 import { AppText } from '~/components/ui/AppText';
 import { Button } from '~/components/ui/Button';
 import { ProgressBar } from '~/components/ui/ProgressBar';
@@ -11,6 +10,7 @@ import { useAnnouncement } from '~/hooks/useAnnouncement';
 import type { AreaSnapshot } from '~/hooks/useAreaResult';
 import { useChecklistExport } from '~/hooks/useChecklistExport';
 import { useSearchDescription } from '~/hooks/useSearchDescription';
+import { describeSpeciesCount } from '~/i18n/describeSpeciesCount';
 import type { AreaRanking } from '~/lib/ranking';
 
 interface ExportSheetProps {

@@ -5,13 +5,13 @@ import { View } from 'react-native';
 
 import { ExportSheet } from './ExportSheet';
 
-import { describeSpeciesCount } from '~/checklist/describeSpeciesCount';
 import { AppText, BAR_MAX_FONT_SCALE } from '~/components/ui/AppText';
 import { IconButton } from '~/components/ui/IconButton';
 import { joinLabel } from '~/components/ui/joinLabel';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useSettings } from '~/hooks/useAppRuntime';
 import type { AreaSnapshot } from '~/hooks/useAreaResult';
+import { describeSpeciesCount } from '~/i18n/describeSpeciesCount';
 import { preventLineBreaks } from '~/lib/preventLineBreaks';
 import type { AreaRanking } from '~/lib/ranking';
 

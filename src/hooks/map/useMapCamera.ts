@@ -35,11 +35,13 @@ export function useMapCamera(
   const [hasUserMoved, setHasUserMoved] = useState(false);
   const currentCamera = region ? convertRegionToCamera(region, mapSize.width) : command;
 
-  function moveCamera(camera: MapCamera) {
+  function changeCamera(camera: MapCamera, { isUserMove }: { isUserMove: boolean }) {
     setCommand(camera);
     setRegion(predictRegion(camera));
-    setHasUserMoved(camera !== fittedCamera);
+    setHasUserMoved(isUserMove);
   }
+
+  const recenter = () => changeCamera(fittedCamera, { isUserMove: false });
 
   const fit = { searchCenter, radiusMeters, speciesKey, isMeasured, mapHeight: mapSize.height };
   const [lastFit, setLastFit] = useState(fit);
@@ -50,7 +52,7 @@ export function useMapCamera(
     (mapSize.height !== lastFit.mapHeight && !hasUserMoved) ||
     centerShiftMeters > radiusMeters * REFIT_DISTANCE_RATIO ||
     (speciesKey !== null && speciesKey !== lastFit.speciesKey);
-  if (needsFit) moveCamera(fittedCamera);
+  if (needsFit) recenter();
   if (needsFit || speciesKey !== lastFit.speciesKey) setLastFit(fit);
 
   // A map that mounts again on the next focus starts from the command.
@@ -65,8 +67,8 @@ export function useMapCamera(
     command,
     region,
     currentCamera,
-    moveCamera,
-    recenter: () => moveCamera(fittedCamera),
+    moveCamera: (camera: MapCamera) => changeCamera(camera, { isUserMove: true }),
+    recenter,
     handleRegionChange(reportedRegion: MapRegion, isGesture: boolean) {
       if (isGesture) setHasUserMoved(true);
       if (!region || !isSameRegion(region, reportedRegion)) setRegion(reportedRegion);

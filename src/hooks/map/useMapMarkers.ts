@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { useSettings } from '~/hooks/useAppRuntime';
+import { useHasManualCenter } from '~/hooks/useAppRuntime';
 import { computeDistanceMeters, type Coordinates } from '~/lib/coordinates';
 import { getClusterIcon, type RecordCluster } from '~/lib/map/clusters';
 import type { MapMarker } from '~/lib/map/markers';
+import { getRecordName } from '~/lib/recordText';
 import type { SearchQuery } from '~/lib/searchQuery';
 
 const OUTSIDE_CIRCLE_OPACITY = 0.5;
@@ -17,14 +18,14 @@ export function useMapMarkers(
   proposedCenter: Coordinates | null,
 ): MapMarker[] {
   const { t } = useTranslation();
-  const hasManualCenter = useSettings((state) => state.manualSearchCenter !== null);
+  const hasManualCenter = useHasManualCenter();
 
   function buildClusterMarker(cluster: RecordCluster): MapMarker {
     const { id, coordinates, records } = cluster;
     const isInside = records.some(
       (record) => computeDistanceMeters(searchCenter, record.coordinates) <= radiusMeters,
     );
-    const name = records[0]?.speciesName ?? records[0]?.scientificName ?? t('record.unidentified');
+    const name = (records[0] && getRecordName(records[0])) ?? t('record.unidentified');
     return {
       id,
       coordinates,
