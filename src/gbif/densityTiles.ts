@@ -18,8 +18,8 @@ export const DENSITY_COLORS = [
 ] as const;
 
 const STYLE_NAMES = { hexagons: 'classic-noborder.poly', circles: 'scaled.circles' };
-/** A tile is drawn 256 to 512 pt wide, so a bin is 16 to 32 pt: distinct at arm's length. */
-const HEXAGONS_PER_TILE = 16;
+/** A tile is drawn 256 to 512 pt wide, so a bin is 11 to 21 pt: distinct at arm's length. */
+const HEXAGONS_PER_TILE = 24;
 
 /** A tile accepts one taxon, so an animal group of several taxa falls back to its kingdom. */
 function getTileTaxonKey({ group, filters, speciesKey }: RecordSelection): string | undefined {

@@ -13,11 +13,18 @@ interface MapSheetHeaderProps {
   /** Null shows a skeleton. */
   title: string | null;
   isBusy?: boolean;
+  /** Sets the title smaller, for a whole sentence beside the action. */
+  isDense?: boolean;
   action?: Pick<ButtonProps, 'label' | 'onPress'>;
 }
 
 /** The grabber and the title, which also expand and collapse the sheet without a drag. */
-export function MapSheetHeader({ title, isBusy = false, action }: MapSheetHeaderProps) {
+export function MapSheetHeader({
+  title,
+  isBusy = false,
+  isDense = false,
+  action,
+}: MapSheetHeaderProps) {
   const { t } = useTranslation();
   const { isExpanded, onExpandedChange } = useMapSheet();
   return (
@@ -37,12 +44,12 @@ export function MapSheetHeader({ title, isBusy = false, action }: MapSheetHeader
           <Skeleton className="h-4 w-44 rounded-full" />
         ) : (
           <AppText
-            variant="heading"
-            numberOfLines={2}
+            variant={isDense ? 'secondaryStrong' : 'heading'}
+            numberOfLines={isDense ? 3 : 2}
             adjustsFontSizeToFit
             // Two lines at a larger scale would not fit the header's height.
             maxFontSizeMultiplier={1.1}
-            className="shrink leading-[23px]"
+            className={isDense ? 'shrink leading-[17px]' : 'shrink leading-[23px]'}
           >
             {title}
           </AppText>

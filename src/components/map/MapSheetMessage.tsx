@@ -15,7 +15,11 @@ export function MapSheetMessage({ icon, title, message, actions = [] }: StateMes
   const showsBody = isExpanded || !layout.isCompact;
   return (
     <>
-      <MapSheetHeader title={title} action={showsBody ? undefined : actions[0]} />
+      <MapSheetHeader
+        title={title}
+        isDense={!showsBody}
+        action={showsBody ? undefined : actions[0]}
+      />
       {showsBody && (
         <BottomSheetScrollView>
           <View className="gap-3 px-4 pb-3">

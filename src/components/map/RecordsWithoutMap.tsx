@@ -40,7 +40,11 @@ export function RecordsWithoutMap({ searchQuery }: { searchQuery: SearchQuery })
 
   function renderRecords() {
     if (records.length > 0) {
-      const values = { count: records.length, radius: formatRadius(radiusMeters) };
+      const values = {
+        shownCount: records.length,
+        count: totalRecordCount,
+        radius: formatRadius(radiusMeters),
+      };
       const isCapped = totalRecordCount > records.length;
       return (
         <>

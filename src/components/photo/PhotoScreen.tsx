@@ -17,7 +17,7 @@ import { useContentWidth } from '~/hooks/useContentWidth';
 import type { LabelledPhoto } from '~/lib/occurrence';
 
 const BAR_HEIGHT = 56;
-const PHOTO_ASPECT_RATIO = 4 / 3;
+const PHOTO_ASPECT_RATIO = 3 / 2;
 const MAX_PHOTO_WINDOW_FRACTION = 0.42;
 const PLACEHOLDER_HEIGHT = 168;
 
