@@ -33,7 +33,8 @@ export function StateMessage({ icon, title, message, actions = [] }: StateMessag
         </View>
       </View>
       <AppText role="heading" variant="heading" className="mt-5 max-w-sm text-center">
-        {title}
+        {/* A no-break space keeps a number with its unit. */}
+        {title.replace(/(\d) /g, '$1\u00A0')}
       </AppText>
       <AppText tone="muted" className="mb-4 mt-2 max-w-sm text-center">
         {message}

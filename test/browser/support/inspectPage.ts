@@ -29,7 +29,7 @@ export function findUnlabelledItemTexts(page: Page): Promise<string[]> {
   return page.locator(`${LIST_ITEM_SELECTOR}:visible`).evaluateAll((items: HTMLElement[]) =>
     items.flatMap((item) => {
       const label = item.ariaLabel.replace(/\s/g, ' ');
-      const lines = item.innerText.split('\n').map((line) => line.replace(/\s/g, ' '));
+      const lines = item.innerText.split(/\n|\s·\s/).map((line) => line.replace(/\s/g, ' '));
       return lines.filter((line) => /[a-z]{3}/i.test(line) && !label.includes(line));
     }),
   );

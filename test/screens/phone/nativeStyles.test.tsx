@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { getClosestStyle } from '../../support/hostElements';
 import { enableNativeStyles } from '../../support/nativeStyles';
@@ -94,6 +95,16 @@ test('a count has its classes and its inline style together', async () => {
   await renderTab('species');
 
   expect(screen.getByText('4')).toHaveStyle({ fontSize: 16, fontVariant: ['tabular-nums'] });
+});
+
+test.each([
+  [320, 4],
+  [390, 6],
+])('at a width of %i pt, a segment has %i pt of padding', async (width, expectedPadding) => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), width } });
+  await renderTab('species');
+
+  expect(getClosestStyle(screen.getByText('All life'), 'paddingLeft')).toBe(expectedPadding);
 });
 
 test('the toast lets touches through', async () => {
