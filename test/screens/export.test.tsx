@@ -123,7 +123,7 @@ describe('offline from a saved area', () => {
     expect(offlineFile).toEqual(onlineFile);
   });
 
-  test('an unreadable image file costs only its photo', async () => {
+  test('an unreadable image file omits only its photo', async () => {
     const services = await renderSpeciesTab();
     await saveArea('Trip');
     const { files } = services.fileStorage;

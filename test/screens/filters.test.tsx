@@ -70,10 +70,17 @@ test('the header counts the active filters, also after a restart', async () => {
   expect(screen.getByRole('button', { name: 'Filters, 2 active' })).toBeOnTheScreen();
 });
 
-test('a kind of animal selects Animals, and another group removes it', async () => {
+test('a kind of animal selects Animals', async () => {
+  await renderSpeciesTab();
+
+  await selectFilters(['Birds', 'checkbox']);
+
+  expect(screen.getByRole('radio', { name: 'Animals' })).toBeChecked();
+});
+
+test('another group removes the kind of animal', async () => {
   await renderSpeciesTab();
   await selectFilters(['Birds', 'checkbox']);
-  expect(screen.getByRole('radio', { name: 'Animals' })).toBeChecked();
 
   await selectGroup('Plants');
 

@@ -167,10 +167,15 @@ describe('accuracy', () => {
     expect(getItemLabels('species-item')).toEqual(SMALL_AREA_LABELS);
   });
 
-  test('900 m shows the warning at a 100 m radius and not at 1 km', async () => {
-    const { gbif } = await renderWithAccuracy(900);
+  test('900 m shows no warning at a 1 km radius', async () => {
+    await renderWithAccuracy(900);
+
     expect(screen.getByText('located ±900 m')).toBeOnTheScreen();
     expect(screen.queryByText(ACCURACY_WARNING)).toBeNull();
+  });
+
+  test('900 m shows the warning at a 100 m radius, and still searches', async () => {
+    const { gbif } = await renderWithAccuracy(900);
 
     await selectRadius(100);
 

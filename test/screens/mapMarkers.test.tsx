@@ -62,7 +62,7 @@ describe('records at one coordinate', () => {
     expect(getItemLabels('record-item')).toHaveLength(3);
   });
 
-  test('give way to all records after "Show all"', async () => {
+  test('are replaced by all records after "Show all"', async () => {
     await pressControl('Show all');
     expect(getItemLabels('record-item')).toHaveLength(4);
   });

@@ -19,7 +19,7 @@ function listCacheKeys({ keyValueStorage }) {
   return [...keyValueStorage.items.keys()].filter((key) => key.startsWith('cache-'));
 }
 
-async function moveNorth({ location }, distanceMeters: number) {
+async function refreshFromNorth({ location }, distanceMeters: number) {
   location.setState({ fix: { ...DEFAULT_FIX, ...offsetNorth(distanceMeters) } });
   await pressControl('Refresh');
 }
@@ -75,10 +75,10 @@ describe('offline', () => {
 
   test('the nearest cached search that contains the user is labelled with its distance', async () => {
     const services = await renderTab('species');
-    await moveNorth(services, 1_100);
+    await refreshFromNorth(services, 1_100);
     await changeNetworkStatus(services, { isOnline: false });
 
-    await moveNorth(services, 300);
+    await refreshFromNorth(services, 300);
 
     expect(getItemLabels('species-item')).toEqual(SMALL_AREA_LABELS);
     expect(screen.getByText(OFFLINE_BANNER)).toBeOnTheScreen();
@@ -89,7 +89,7 @@ describe('offline', () => {
     const services = await renderTab('species');
     await changeNetworkStatus(services, { isOnline: false });
 
-    await moveNorth(services, 1_100);
+    await refreshFromNorth(services, 1_100);
 
     expect(screen.getByText(OFFLINE_TITLE)).toBeOnTheScreen();
   });
@@ -167,7 +167,7 @@ describe('expiry', () => {
   test('a displayed nearby search leaves the screen when it expires', async () => {
     const services = await renderTab('datasets');
     await changeNetworkStatus(services, { isOnline: false });
-    await moveNorth(services, 300);
+    await refreshFromNorth(services, 300);
 
     jest.setSystemTime(Date.now() + 24 * HOUR_MS);
     await advanceTime(60_000);
@@ -232,7 +232,7 @@ describe('failing storage', () => {
     expect(getItemLabels('species-item')).toEqual(SMALL_AREA_LABELS);
   });
 
-  test('a setting is saved at the expense of the cache when the storage is full', async () => {
+  test('a setting is saved after evicting the cache when the storage is full', async () => {
     const services = await renderTab('species');
     const { items, setCapacity } = services.keyValueStorage;
     setCapacity([...items.values()].join('').length);

@@ -28,7 +28,7 @@ async function renderWithSavedArea() {
   return services;
 }
 
-function moveNorth({ location }, distanceMeters: number) {
+function setFixNorth({ location }, distanceMeters: number) {
   location.setState({ fix: { ...DEFAULT_FIX, ...offsetNorth(distanceMeters) } });
 }
 
@@ -44,7 +44,7 @@ describe('the order of fallbacks', () => {
 
   test('2: a cached search that contains the user', async () => {
     const services = await renderWithSavedArea();
-    moveNorth(services, 300);
+    setFixNorth(services, 300);
 
     await restartOffline(services, { elapsedMs: 0 });
 
@@ -53,7 +53,7 @@ describe('the order of fallbacks', () => {
 
   test('3: a saved area that contains the user, with its name and date', async () => {
     const services = await renderWithSavedArea();
-    moveNorth(services, 300);
+    setFixNorth(services, 300);
 
     await restartOffline(services, { elapsedMs: 400 * DAY_MS });
 
@@ -63,7 +63,7 @@ describe('the order of fallbacks', () => {
 
   test('4: the offline state, which leads to the saved areas', async () => {
     const services = await renderWithSavedArea();
-    moveNorth(services, 1_100);
+    setFixNorth(services, 1_100);
 
     await restartOffline(services);
 

@@ -40,10 +40,15 @@ describe('Species detail', () => {
     expect(screen.getByText('3 records within 1 km')).toBeOnTheScreen();
   });
 
-  test('shows at most 12 photos and the latest 20 records', async () => {
+  test('shows at most 12 photos', async () => {
     await openSpecies(createPhotoArea(25));
 
     expect(screen.getByText('1 / 12')).toBeOnTheScreen();
+  });
+
+  test('lists the latest 20 records', async () => {
+    await openSpecies(createPhotoArea(25));
+
     const labels = getItemLabels('record-item');
     expect(labels).toHaveLength(20);
     expect(labels[0]).toMatch(/^25 Sept 2026/);
@@ -76,12 +81,22 @@ describe('Species detail', () => {
     expect(actionLog.openedUrls).toEqual(['https://www.gbif.org/species/5231190']);
   });
 
-  test('offline, shows what the row had, and loads the rest on reconnecting', async () => {
+  async function openSpeciesOffline() {
     const services = await renderTab('species', createTestServices({ data: createPhotoArea(2) }));
     await changeNetworkStatus(services, { isOnline: false });
     await pressElement(screen.getByTestId('species-item'));
+    return services;
+  }
+
+  test('offline, shows the count of the row and says what needs a connection', async () => {
+    await openSpeciesOffline();
+
     expect(screen.getByText('2 records within 1 km')).toBeOnTheScreen();
     expect(screen.getByText(/latest records and more photos need a connection/)).toBeOnTheScreen();
+  });
+
+  test('loads the latest records on reconnecting', async () => {
+    const services = await openSpeciesOffline();
 
     await changeNetworkStatus(services, { isOnline: true });
 
@@ -211,7 +226,7 @@ describe('Record detail', () => {
     expect(screen.getByRole('link', { name: expectedLinkName })).toBeOnTheScreen();
   });
 
-  test('the viewer pages through the photos with their credits, and closes', async () => {
+  test('the viewer pages through the photos with their credits', async () => {
     const media = [buildMedia({ creator: 'Ada' }), buildMedia({ creator: 'Ben' })];
     await openRecord(createRecordServices({ media }));
     await pressControl(/^Photo 1 of 2/);
@@ -220,8 +235,14 @@ describe('Record detail', () => {
 
     await pressControl('Next photo');
     expect(viewer.getByText(/Ben/)).toBeOnTheScreen();
+  });
+
+  test('Close leaves the viewer', async () => {
+    await openRecord(createRecordServices({ media: [buildMedia()] }));
+    await pressControl(/^Photo 1 of 1/);
 
     await pressControl('Close');
+
     expect(screen.queryByTestId('photo-viewer')).toBeNull();
   });
 });

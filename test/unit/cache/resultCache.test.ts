@@ -117,7 +117,7 @@ describe('4 MB bound', () => {
     return range(5).filter((index) => queryClient.getQueryData(buildKey(index)));
   }
 
-  test('a fifth megabyte evicts the oldest entry from memory and storage', async () => {
+  test('a write beyond 4 MB evicts the oldest entry from memory and storage', async () => {
     const cache = await startFullCache();
 
     await fetchValue(cache, buildKey(4), MEGABYTE_TITLE);

@@ -28,7 +28,7 @@ test.each([
   expect(files).toEqual(expectedFiles);
 });
 
-test('revision 10 wins over revision 9', async () => {
+test('revision 10 is loaded instead of revision 9', async () => {
   const files = new Map([
     [`${DIRECTORY}/manifest-10.json`, JSON.stringify({ ...manifest, name: 'Latest' })],
     [`${DIRECTORY}/manifest-9.json`, MANIFEST_TEXT],
