@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -9,9 +8,6 @@ import type { ButtonProps } from '~/components/ui/Button';
 import { Skeleton } from '~/components/ui/Skeleton';
 import { Spinner } from '~/components/ui/Spinner';
 import { SHEET_HEADER_HEIGHT } from '~/hooks/map/useMapLayout';
-
-/** Beside an action, a longer title does not fit two lines on a narrow phone. */
-const MAX_REGULAR_TITLE_LENGTH = 36;
 
 interface MapSheetHeaderProps {
   /** Null shows a skeleton. */
@@ -31,7 +27,6 @@ export function MapSheetHeader({
 }: MapSheetHeaderProps) {
   const { t } = useTranslation();
   const { isExpanded, onExpandedChange } = useMapSheet();
-  const isTitleSmall = action !== undefined && (title?.length ?? 0) > MAX_REGULAR_TITLE_LENGTH;
   return (
     <View className="flex-row gap-3 px-4" style={{ height: SHEET_HEADER_HEIGHT }}>
       <View className="absolute inset-x-0 top-2 items-center">
