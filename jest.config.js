@@ -52,7 +52,9 @@ module.exports = {
       globalTeardown: '<rootDir>/test/browser/support/removeRunDirectory.js',
       testMatch: ['<rootDir>/test/{browser,tooling}/**/*.test.ts'],
       moduleNameMapper: { '^~/(.*)$': '<rootDir>/src/$1' },
-      transform: { '\\.[jt]sx?$': ['babel-jest', { configFile: false, presets: ['expo'] }] },
+      transform: {
+        '\\.[jt]sx?$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
+      },
       transformIgnorePatterns: ['/node_modules/(?!@noble)'],
     },
   ],
