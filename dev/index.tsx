@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { App } from '~/App';
 
 import { DEFAULT_LOCATION } from '../test/fakeGbif/builders';
 
@@ -6,8 +7,6 @@ import { SampleDataMark } from './browser/SampleDataMark';
 import { createBrowserServices } from './browser/createBrowserServices';
 import { parsePreviewParameters } from './browser/previewParameters';
 import { LIVE_GBIF_BASE_URL, PREVIEW_CONFIG_PATH, type PreviewConfig } from './previewConfig';
-
-import { App } from '~/App';
 
 // start.ts sets the variable. A web export shares its origin with the fake GBIF.
 const gbifBaseUrl = process.env.EXPO_PUBLIC_GBIF_BASE_URL ?? window.location.origin;

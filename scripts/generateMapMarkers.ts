@@ -61,8 +61,8 @@ const DESIGNS: MarkerDesign[] = [
     shapes: `${HALO}${drawDisc('white', 10)}<circle r="7" fill="${ACCENT_COLOR}"/>`,
   },
   {
-    icon: 'chosen-place',
-    shapes: HALO + drawDisc(palettes.light.ink, 13),
+    icon: 'manual-center',
+    shapes: HALO + drawDisc(palettes.light.foreground, 13),
     label: createGlyphLabel('map-marker', 16),
   },
   { icon: 'pin-animals', shapes: drawDisc('#1D4ED8', 16), label: createGlyphLabel('paw') },

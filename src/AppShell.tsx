@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { ErrorFallback } from '~/components/ui/ErrorFallback';
 import { ToastOverlay } from '~/components/ui/ToastOverlay';
 import { useAppLanguage } from '~/hooks/useAppLanguage';
-import { useSettings } from '~/hooks/useAppRuntime';
+import { useSettingsStore } from '~/hooks/useAppRuntime';
 import { useCacheExpiry } from '~/hooks/useCacheExpiry';
 import { useDeviceEvents } from '~/hooks/useDeviceEvents';
 import { RootNavigator } from '~/navigation/RootNavigator';
@@ -17,7 +17,7 @@ import { useTheme } from '~/theme/theme';
 
 /** Applies the theme, and hosts the navigator with its error screen and toast. */
 export function AppShell() {
-  const appearance = useSettings((state) => state.appearance);
+  const appearance = useSettingsStore((state) => state.appearance);
   const { isDark, colors, variables } = useTheme();
   const isAppearanceApplied = appearance === 'system' || isDark === (appearance === 'dark');
   useAppLanguage();

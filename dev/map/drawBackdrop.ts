@@ -8,7 +8,7 @@ const BACKDROP_TONES = {
   dark: { land: '#1B2330', park: '#183028', water: '#12324A', street: '#2B3648' },
   satellite: { land: '#55603F', park: '#2C4529', water: '#1F4450', street: '#8D8C73' },
 };
-export type BackdropTone = keyof typeof BACKDROP_TONES;
+type BackdropTone = keyof typeof BACKDROP_TONES;
 
 /** Keeps the streets from running parallel to the screen's edges. */
 const GRID_ROTATION_RADIANS = 0.2;

@@ -6,7 +6,7 @@ import type { FakeOccurrence, SampleData } from '../../test/fakeGbif/types';
 import { SAMPLE_SOURCES, type SampleSource } from './datasets';
 import { createSamplePhoto, PHOTO_VARIANT_COUNT } from './photos';
 import { createRandom, type Random } from './random';
-import { createSites, offsetCoordinates, type Site } from './sites';
+import { createSites, offsetCoordinates, type SampleSite } from './sites';
 import { createSampleSpecies, type SampleSpecies } from './species';
 
 const SEED = 20;
@@ -29,7 +29,7 @@ function drawEventDate({ months }: SampleSpecies, source: SampleSource, random: 
   return date.toISOString().slice(0, hasMonthPrecision ? 7 : 10);
 }
 
-function drawPosition({ center, spreadMeters }: Site, source: SampleSource, random: Random) {
+function drawPosition({ center, spreadMeters }: SampleSite, source: SampleSource, random: Random) {
   if (source.usesSiteCoordinate) return { ...center, coordinateUncertaintyInMeters: 100 };
   return {
     ...offsetCoordinates(center, random.drawNormal(spreadMeters), random.drawNormal(spreadMeters)),
@@ -39,7 +39,7 @@ function drawPosition({ center, spreadMeters }: Site, source: SampleSource, rand
 
 function drawOccurrence(
   key: number,
-  sites: Site[],
+  sites: SampleSite[],
   allSpecies: SampleSpecies[],
   random: Random,
 ): FakeOccurrence {

@@ -5,7 +5,7 @@ import type { Random } from './random';
 import type { Habitat } from './species';
 
 /** A cluster of records, such as a park or a stretch of river. */
-export interface Site {
+export interface SampleSite {
   center: Coordinates;
   habitat: Habitat;
   /** The standard deviation of a record's offset from the center on each axis. */
@@ -47,7 +47,7 @@ export function offsetCoordinates(
 }
 
 /** The distances grow geometrically from 1.3 km to 55 km, so each radius step adds sites. */
-function createOuterSite(origin: Coordinates, index: number, random: Random): Site {
+function createOuterSite(origin: Coordinates, index: number, random: Random): SampleSite {
   const distanceMeters = 1300 * (55 / 1.3) ** (index / (OUTER_SITE_COUNT - 1));
   const angle = random.drawFloat(0, 2 * Math.PI);
   return {
@@ -62,7 +62,7 @@ function createOuterSite(origin: Coordinates, index: number, random: Random): Si
   };
 }
 
-export function createSites(origin: Coordinates, random: Random): Site[] {
+export function createSites(origin: Coordinates, random: Random): SampleSite[] {
   return [
     ...NEARBY_SITES.map(([habitat, eastMeters, northMeters, spreadMeters, weight]) => ({
       center: offsetCoordinates(origin, eastMeters, northMeters),

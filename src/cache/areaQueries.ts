@@ -7,7 +7,7 @@ import type { GbifClient } from '~/gbif/client';
 import { fetchNewestOccurrences, type OccurrencePage } from '~/gbif/newestOccurrences';
 import { fetchAreaRanking, fetchDatasetContribution, fetchSpeciesStatistics } from '~/gbif/ranking';
 import { fetchSpeciesPhotos } from '~/gbif/speciesPhotos';
-import { searchSpecies } from '~/gbif/speciesSearch';
+import { fetchSpeciesMatches } from '~/gbif/speciesSearch';
 import type { SearchQuery } from '~/lib/searchQuery';
 
 // Every key here is [kind, searchQuery, ...]. The refresh and the offline fallback rely on that.
@@ -65,7 +65,7 @@ export const buildDatasetContributionQuery = defineAreaQuery(
 export const buildSpeciesSearchQuery = defineAreaQuery(
   'speciesSearch',
   ({ client, searchQuery, signal }, searchText: string) =>
-    searchSpecies(client, searchQuery, searchText, { signal }),
+    fetchSpeciesMatches(client, searchQuery, searchText, { signal }),
 );
 
 function fetchGalleryPage(

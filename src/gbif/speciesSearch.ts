@@ -56,7 +56,7 @@ async function fetchMatchingSpecies(client: GbifClient, text: string, options: R
  * Returns matches by record count in the area, then by GBIF's relevance. A match of a scientific
  * prefix alone has empty commonNames, because suggestions carry no vernacular names.
  */
-export async function searchSpecies(
+export async function fetchSpeciesMatches(
   client: GbifClient,
   query: SearchQuery,
   text: string,

@@ -20,23 +20,23 @@ export function useServices() {
   return useAppRuntime().services;
 }
 
-export function useSettings<T>(selector: (state: SettingsState) => T): T {
+export function useSettingsStore<T>(selector: (state: SettingsState) => T): T {
   return useStore(useAppRuntime().settingsStore, selector);
 }
 
-export function useLocation<T>(selector: (state: LocationState) => T): T {
+export function useLocationStore<T>(selector: (state: LocationState) => T): T {
   return useStore(useAppRuntime().locationStore, selector);
 }
 
-export function useSavedAreas<T>(selector: (state: SavedAreaState) => T): T {
+export function useSavedAreaStore<T>(selector: (state: SavedAreaState) => T): T {
   return useStore(useAppRuntime().savedAreaStore, selector);
 }
 
-export function useMapFocus<T>(selector: (state: MapFocusState) => T): T {
+export function useMapFocusStore<T>(selector: (state: MapFocusState) => T): T {
   return useStore(useAppRuntime().mapFocusStore, selector);
 }
 
-export function useToast<T>(selector: (state: ToastState) => T): T {
+export function useToastStore<T>(selector: (state: ToastState) => T): T {
   return useStore(useAppRuntime().toastStore, selector);
 }
 
@@ -46,5 +46,5 @@ export function useIsOnline(): boolean {
 
 /** True while a chosen search center replaces the device's position. */
 export function useHasManualCenter(): boolean {
-  return useSettings((state) => state.manualSearchCenter !== null);
+  return useSettingsStore((state) => state.manualSearchCenter !== null);
 }

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useReducer } from 'react';
 
-import { useAppRuntime, useIsOnline, useSavedAreas } from './useAppRuntime';
+import { useAppRuntime, useIsOnline, useSavedAreaStore } from './useAppRuntime';
 import type { CurrentSearch } from './useCurrentSearch';
 
 import { listCachedSearches, type CachedSearch } from '~/cache/cachedSearches';
@@ -64,7 +64,7 @@ export function useAreaResult<TData>(options: AreaResultOptions<TData>): AreaRes
   const { tab, kind, search, query, selectSavedData, isDataEmpty } = options;
   const { searchQuery, isAwaitingFix, hasCurrentCenter, isDebouncing } = search;
   const { queryClient, loadStateStore } = useAppRuntime();
-  const savedAreas = useSavedAreas((state) => state.areas);
+  const savedAreas = useSavedAreaStore((state) => state.areas);
   const isOnline = useIsOnline();
   useRenderOnRemoval(kind);
 

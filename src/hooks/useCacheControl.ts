@@ -2,13 +2,13 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppRuntime, useToast } from './useAppRuntime';
+import { useAppRuntime, useToastStore } from './useAppRuntime';
 
 /** Returns the size of the cached results and the action that clears everything cached. */
 export function useCacheControl() {
   const { t } = useTranslation();
   const { services, resultCache, locationStore, imageCacheStore } = useAppRuntime();
-  const showToast = useToast((state) => state.showToast);
+  const showToast = useToastStore((state) => state.showToast);
   const [byteCount, setByteCount] = useState(resultCache.getByteCount);
 
   useFocusEffect(useCallback(() => setByteCount(resultCache.getByteCount()), [resultCache]));

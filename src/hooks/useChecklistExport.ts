@@ -10,7 +10,7 @@ import { collectChecklistRows } from '~/checklist/collectChecklistRows';
 import { GbifError } from '~/gbif/errors';
 import { describeSpeciesCount } from '~/i18n/describeSpeciesCount';
 import type { ChecklistRow } from '~/lib/checklist';
-import { buildChecklistCsv } from '~/lib/checklistCsv';
+import { serializeChecklistCsv } from '~/lib/checklistCsv';
 import { buildChecklistHtml } from '~/lib/checklistHtml';
 import { formatCoordinates } from '~/lib/coordinates';
 import { formatDate, formatIsoDate } from '~/lib/dates';
@@ -52,7 +52,7 @@ export function useChecklistExport(snapshot: AreaSnapshot<AreaRanking>, onExport
     return runtime.services.shareFile({
       fileName: `nearwild-${formatIsoDate(fetchedAt)}.csv`,
       mimeType: 'text/csv',
-      content: buildChecklistCsv(rows, t('export.columns', { returnObjects: true })),
+      content: serializeChecklistCsv(rows, t('export.columns', { returnObjects: true })),
     });
   }
 

@@ -3,14 +3,14 @@ import { useMemo } from 'react';
 import { useDebounce } from 'use-debounce';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useHasManualCenter, useLocation, useSettings } from './useAppRuntime';
+import { useHasManualCenter, useLocationStore, useSettingsStore } from './useAppRuntime';
 
 import { buildSearchQuery } from '~/stores/currentSearch';
 
 export const DEBOUNCE_MS = 400;
 
 function useSearchCriteria() {
-  return useSettings(
+  return useSettingsStore(
     useShallow(({ radiusMeters, group, filters }) => ({ radiusMeters, group, filters })),
   );
 }
@@ -18,8 +18,8 @@ function useSearchCriteria() {
 /** Returns the search that the header shows, or null without a position. */
 export function useSearchQuery() {
   const criteria = useSearchCriteria();
-  const manualSearchCenter = useSettings((state) => state.manualSearchCenter);
-  const position = useLocation(
+  const manualSearchCenter = useSettingsStore((state) => state.manualSearchCenter);
+  const position = useLocationStore(
     useShallow(({ permission, fix, lastPosition }) => ({ permission, fix, lastPosition })),
   );
   return useMemo(
@@ -31,7 +31,7 @@ export function useSearchQuery() {
 /** True while the permission screen replaces the data tabs. */
 export function useNeedsLocationPermission(): boolean {
   const hasManualCenter = useHasManualCenter();
-  const isGranted = useLocation((state) => state.permission === 'granted');
+  const isGranted = useLocationStore((state) => state.permission === 'granted');
   return !hasManualCenter && !isGranted;
 }
 
@@ -45,8 +45,8 @@ export function useCurrentSearch() {
   const [debouncedCriteria] = useDebounce(criteria, DEBOUNCE_MS);
   const isFocused = useIsFocused();
   const hasManualCenter = useHasManualCenter();
-  const hasFix = useLocation((state) => state.fix !== null);
-  const failure = useLocation((state) => state.failure);
+  const hasFix = useLocationStore((state) => state.fix !== null);
+  const failure = useLocationStore((state) => state.failure);
   const locationFailure = hasManualCenter ? null : failure;
   const hasCurrentCenter = hasManualCenter || hasFix;
   const isDebouncing = criteria !== debouncedCriteria;

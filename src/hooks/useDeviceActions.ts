@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { useServices, useToast } from './useAppRuntime';
+import { useServices, useToastStore } from './useAppRuntime';
 
 /** Hands links and text to the system. A failure is shown as a toast. */
 export function useDeviceActions() {
   const { t } = useTranslation();
   const services = useServices();
-  const showToast = useToast((state) => state.showToast);
+  const showToast = useToastStore((state) => state.showToast);
   const showFailure = (message: string) => () => showToast({ message, tone: 'failure' });
 
   return {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useSettings } from './useAppRuntime';
+import { useSettingsStore } from './useAppRuntime';
 
 import { formatDistance, formatRadius } from '~/lib/distance';
 import { formatCount } from '~/lib/numbers';
@@ -9,7 +9,7 @@ import type { RadiusMeters } from '~/lib/searchQuery';
 /** Returns the app's locale and the number formatters bound to it and to the chosen unit. */
 export function useFormatters() {
   const locale = useTranslation().i18n.language;
-  const unit = useSettings((state) => state.unit);
+  const unit = useSettingsStore((state) => state.unit);
   return {
     locale,
     formatCount: (count: number) => formatCount(count, locale),

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
-import { useAppRuntime, useSavedAreas } from './useAppRuntime';
+import { useAppRuntime, useSavedAreaStore } from './useAppRuntime';
 
 import type { LookupQueryBuilder } from '~/cache/lookupQueries';
 import { getErrorKind } from '~/gbif/errors';
@@ -22,7 +22,7 @@ export function useLookup<TData>(options: LookupOptions<TData>) {
   const { buildQuery, selectSavedValues, key, isEnabled } = options;
   const { gbifClient } = useAppRuntime();
   const isFocused = useIsFocused();
-  const savedData = useSavedAreas(({ areas }) =>
+  const savedData = useSavedAreaStore(({ areas }) =>
     key === null ? undefined : findSavedValue(areas, (area) => selectSavedValues(area)[key]),
   );
   const query = useQuery({

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { PixelRatio } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useAppRuntime, useIsOnline, useSavedAreas } from './useAppRuntime';
+import { useAppRuntime, useIsOnline, useSavedAreaStore } from './useAppRuntime';
 
 import { buildImageUrl, type ImageSize } from '~/gbif/images';
 import { getPhotoId, type Photo } from '~/lib/occurrence';
@@ -23,7 +23,7 @@ export function usePhotoSource(photo: Photo | null | undefined, layout: PhotoLay
   const refreshCount = useStore(imageCacheStore, (state) => state.refreshCount);
   const isOnline = useIsOnline();
   const photoId = photo && getPhotoId(photo);
-  const savedAreaId = useSavedAreas(
+  const savedAreaId = useSavedAreaStore(
     ({ areas }) => photoId && areas.find((area) => photoId in area.imageByteCounts)?.id,
   );
   // A recycled cell, a reconnect and a refresh each start again with the first candidate.

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQueries } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { useAppRuntime, useSavedAreas } from './useAppRuntime';
+import { useAppRuntime, useSavedAreaStore } from './useAppRuntime';
 
 import { buildTieOrderQuery } from '~/cache/tieOrderQuery';
 import type { FacetCount } from '~/lib/ranking';
@@ -26,7 +26,7 @@ export interface RankedSpecies {
 /** Orders a species facet by count, then by name, looking up names only for visible ties. */
 export function useRankedSpecies(entries: FacetCount[], visibleRange: IndexRange): RankedSpecies[] {
   const { gbifClient } = useAppRuntime();
-  const savedAreas = useSavedAreas((state) => state.areas);
+  const savedAreas = useSavedAreaStore((state) => state.areas);
   const isFocused = useIsFocused();
   const groups = useMemo(() => findTieGroups(entries), [entries]);
   const ties = groups.filter(({ keys }) => keys.length > 1);

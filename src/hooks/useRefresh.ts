@@ -15,9 +15,9 @@ export function useRefresh({ relocates = false } = {}) {
 
   async function refresh() {
     setIsRefreshing(true);
-    const { fix, failure, locate } = locationStore.getState();
+    const { fix, failure, updateFix } = locationStore.getState();
     const usesDevicePosition = settingsStore.getState().manualSearchCenter === null;
-    if (usesDevicePosition && (relocates || !fix || failure)) await locate();
+    if (usesDevicePosition && (relocates || !fix || failure)) await updateFix();
 
     imageCacheStore.setState(({ refreshCount }) => ({ refreshCount: refreshCount + 1 }));
     const searchQuery = buildSearchQuery(settingsStore.getState(), locationStore.getState());

@@ -1,4 +1,4 @@
-import { useSettings } from './useAppRuntime';
+import { useSettingsStore } from './useAppRuntime';
 import { useLookup } from './useLookup';
 
 import {
@@ -10,7 +10,7 @@ import type { SpeciesTaxon } from '~/lib/species';
 
 /** Returns the names of a species in the chosen language. */
 export function useCommonName(speciesKey: string | null, isEnabled = true) {
-  const nameLanguage = useSettings((state) => state.nameLanguage);
+  const nameLanguage = useSettingsStore((state) => state.nameLanguage);
   const { data, isLoading } = useLookup({
     buildQuery: buildCommonNamesQuery,
     selectSavedValues: (area) => area.commonNames,

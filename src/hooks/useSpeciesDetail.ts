@@ -1,5 +1,5 @@
 import { useAppRuntime } from './useAppRuntime';
-import { useSection } from './useSection';
+import { useSectionQuery } from './useSectionQuery';
 import { useSpecies } from './useSpecies';
 
 import {
@@ -13,9 +13,15 @@ import type { SearchQuery } from '~/lib/searchQuery';
 export function useSpeciesDetail(speciesKey: string, searchQuery: SearchQuery) {
   const { gbifClient } = useAppRuntime();
   const species = useSpecies(speciesKey);
-  const photoSection = useSection(buildSpeciesPhotosQuery(gbifClient, searchQuery, speciesKey));
-  const statistics = useSection(buildSpeciesStatisticsQuery(gbifClient, searchQuery, speciesKey));
-  const latestRecords = useSection(buildLatestRecordsQuery(gbifClient, searchQuery, speciesKey));
+  const photoSection = useSectionQuery(
+    buildSpeciesPhotosQuery(gbifClient, searchQuery, speciesKey),
+  );
+  const statistics = useSectionQuery(
+    buildSpeciesStatisticsQuery(gbifClient, searchQuery, speciesKey),
+  );
+  const latestRecords = useSectionQuery(
+    buildLatestRecordsQuery(gbifClient, searchQuery, speciesKey),
+  );
 
   /** Falls back to the profile's photo, which a saved area or the cache can supply offline. */
   function selectPhotos(): LabelledPhoto[] | undefined {

@@ -2,34 +2,34 @@ import { isEqual, uniqBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
-import { useAppRuntime, useIsOnline, useSavedAreas, useSettings } from './useAppRuntime';
+import { useAppRuntime, useIsOnline, useSavedAreaStore, useSettingsStore } from './useAppRuntime';
 import { useAreaRanking } from './useAreaRanking';
 import { DEBOUNCE_MS, useCurrentSearch } from './useCurrentSearch';
 import { useRefresh } from './useRefresh';
-import { useSection } from './useSection';
+import { useSectionQuery } from './useSectionQuery';
 
 import { buildSpeciesSearchQuery } from '~/cache/areaQueries';
 import { listKnownSpecies } from '~/cache/cachedSpecies';
 import { getRankedCount } from '~/lib/ranking';
-import { matchesSearchText, normalizeSearchText } from '~/lib/textSearch';
+import { matchesSearchText, normalizeText } from '~/lib/textSearch';
 
 const MIN_SEARCH_TEXT_LENGTH = 2;
 
 /** Searches GBIF by name, and at once the names on the phone, which are all there is offline. */
 export function useSpeciesSearch(inputText: string) {
   const { gbifClient, queryClient } = useAppRuntime();
-  const savedAreas = useSavedAreas((state) => state.areas);
-  const nameLanguage = useSettings((state) => state.nameLanguage);
+  const savedAreas = useSavedAreaStore((state) => state.areas);
+  const nameLanguage = useSettingsStore((state) => state.nameLanguage);
   const isOnline = useIsOnline();
   const { searchQuery, canFetch } = useCurrentSearch();
   const { snapshot, failure: areaFailure } = useAreaRanking();
   const { refresh } = useRefresh();
   const [knownSpecies] = useState(() => listKnownSpecies(queryClient, savedAreas));
 
-  const searchText = normalizeSearchText(inputText);
+  const searchText = normalizeText(inputText);
   const [debouncedText] = useDebounce(searchText, DEBOUNCE_MS);
   const hasSearchText = searchText.length >= MIN_SEARCH_TEXT_LENGTH;
-  const remoteSearch = useSection(
+  const remoteSearch = useSectionQuery(
     buildSpeciesSearchQuery(gbifClient, searchQuery, searchText.toLowerCase()),
     hasSearchText && canFetch && searchText === debouncedText,
   );

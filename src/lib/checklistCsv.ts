@@ -30,7 +30,7 @@ function buildCells(values: Record<Column, CellValue>): CellValue[] {
 }
 
 /** Returns one header line and one line per species. Text that resembles a formula is escaped. */
-export function buildChecklistCsv(
+export function serializeChecklistCsv(
   rows: ChecklistRow[],
   columnTitles: Record<Column, string>,
 ): string {

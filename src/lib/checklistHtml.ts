@@ -3,7 +3,7 @@ import { escape } from 'es-toolkit';
 import type { ChecklistRow } from './checklist';
 import { CHECKLIST_STYLES } from './checklistStyles';
 import { formatCount } from './numbers';
-import { splitScientificName } from './scientificName';
+import { parseScientificNameParts } from './scientificName';
 import { isThreatened } from './species';
 
 interface ChecklistText {
@@ -30,7 +30,7 @@ function getEmbeddedPhoto({ photo }: ChecklistRow): ChecklistRow['photo'] {
 }
 
 function renderScientificName(name: string): string {
-  return splitScientificName(name)
+  return parseScientificNameParts(name)
     .map(({ text, isItalic }) => (isItalic ? `<i>${escape(text)}</i>` : escape(text)))
     .join('');
 }

@@ -14,7 +14,7 @@ export const CHECKLIST_STYLES = `
 @page { margin: 13mm 14mm; }
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
-body { font: 9pt/1.35 ${SANS_SERIF_FONTS}; color: ${colors.ink}; overflow-wrap: anywhere; }
+body { font: 9pt/1.35 ${SANS_SERIF_FONTS}; color: ${colors.foreground}; overflow-wrap: anywhere; }
 ol { list-style: none; }
 
 header { margin-bottom: 5mm; padding: 6mm 7mm; border-radius: 4mm; background: ${colors.cream}; }
@@ -37,7 +37,7 @@ h1 { margin: 1.5mm 0 2mm; font: 600 22pt/1.15 ${SERIF_FONTS}; }
 .names { flex: 1; min-width: 0; }
 .common-name { font-size: 10pt; font-weight: 600; line-height: 1.2; }
 .scientific-name { font: 9.5pt/1.3 ${SERIF_FONTS}; color: ${colors.muted}; }
-.scientific-name:first-child { font-size: 11pt; color: ${colors.ink}; }
+.scientific-name:first-child { font-size: 11pt; color: ${colors.foreground}; }
 .taxonomy { margin-top: 0.6mm; font-size: 7pt; color: ${colors.muted}; }
 .badge { display: inline-block; margin-left: 1mm; padding: 0.2mm 1.6mm; border-radius: 2mm; font-weight: 600; background: ${colors['danger-soft']}; color: ${colors.danger}; }
 .count { flex: none; margin-left: 2mm; font-size: 10pt; font-weight: 600; font-variant-numeric: tabular-nums; color: ${colors.accent}; }
@@ -45,6 +45,6 @@ h1 { margin: 1.5mm 0 2mm; font: 600 22pt/1.15 ${SERIF_FONTS}; }
 footer { margin-top: 4mm; padding-top: 4mm; border-top: 1pt solid ${colors.accent}; font-size: 7pt; color: ${colors.muted}; }
 h2 { margin: 4mm 0 1.5mm; break-after: avoid; }
 .credit { display: inline-block; width: 50%; padding: 0 4mm 0.6mm 0; vertical-align: top; }
-.credit i { color: ${colors.ink}; }
+.credit i { color: ${colors.foreground}; }
 .attribution { font-size: 8pt; break-inside: avoid; }
 `;

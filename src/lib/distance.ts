@@ -1,7 +1,7 @@
 import { formatCount, formatDecimal } from './numbers';
 
 export const UNITS = ['metric', 'imperial'] as const;
-export type Unit = (typeof UNITS)[number];
+type Unit = (typeof UNITS)[number];
 
 const METERS_PER_KILOMETER = 1_000;
 const METERS_PER_MILE = 1_609.344;

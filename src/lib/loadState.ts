@@ -3,7 +3,7 @@ export type LoadState = 'idle' | 'locating' | 'loading' | 'ready' | 'empty' | 'e
 export type LocationFailure = 'locationTimeout' | 'locationDisabled' | 'locationUnavailable';
 export type RequestFailure = 'network' | 'busy' | 'timeout' | 'unexpected';
 
-export interface LoadStatus {
+interface LoadStatus {
   hasSearchCenter: boolean;
   /** True while the search waits for its first fix. */
   isAwaitingFix: boolean;

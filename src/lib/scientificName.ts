@@ -54,7 +54,7 @@ function classifyTokens(tokens: string[]): NamePart[] {
 }
 
 /** Splits `name` into alternating italic and upright parts that concatenate to `name`. */
-export function splitScientificName(name: string): NamePart[] {
+export function parseScientificNameParts(name: string): NamePart[] {
   const tokens = classifyTokens(name.match(TOKEN) ?? []);
   const parts: NamePart[] = [];
   tokens.forEach((token, index) => {

@@ -4,7 +4,7 @@ const APOSTROPHES = /['‘’ʼʻ`´′]/g;
 const HYPHENS = /[-\u00ad\u2010-\u2015\u2212]/g;
 
 /** Trims, collapses whitespace and composes accents, so equal input makes an equal request. */
-export function normalizeSearchText(text: string): string {
+export function normalizeText(text: string): string {
   return text.normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 

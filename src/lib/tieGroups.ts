@@ -9,7 +9,7 @@ export interface IndexRange {
 }
 
 /** Consecutive ranking entries with one count. A group can have a single entry. */
-export interface TieGroup extends IndexRange {
+interface TieGroup extends IndexRange {
   count: number;
   keys: string[];
 }

@@ -10,11 +10,11 @@ import { DatasetDetailScreen } from '~/screens/DatasetDetailScreen';
 import { FindSpeciesScreen } from '~/screens/FindSpeciesScreen';
 import { NameLanguageScreen } from '~/screens/NameLanguageScreen';
 import { PhotoViewerScreen } from '~/screens/PhotoViewerScreen';
-import { PlacePickerScreen } from '~/screens/PlacePickerScreen';
 import { RecordDetailScreen } from '~/screens/RecordDetailScreen';
 import { RenameAreaScreen } from '~/screens/RenameAreaScreen';
 import { SaveAreaScreen } from '~/screens/SaveAreaScreen';
 import { SavedAreasScreen } from '~/screens/SavedAreasScreen';
+import { SearchCenterPickerScreen } from '~/screens/SearchCenterPickerScreen';
 import { SpeciesDetailScreen } from '~/screens/SpeciesDetailScreen';
 import { useTheme } from '~/theme/theme';
 
@@ -30,7 +30,7 @@ export function RootNavigator() {
       primary: colors.accent,
       background: colors.background,
       card: colors.surface,
-      text: colors.ink,
+      text: colors.foreground,
       border: colors.divider,
       notification: colors.danger,
     },
@@ -57,8 +57,8 @@ export function RootNavigator() {
             </Stack.Group>
           )}
           <Stack.Screen
-            name="PlacePicker"
-            component={PlacePickerScreen}
+            name="SearchCenterPicker"
+            component={SearchCenterPickerScreen}
             // From iOS 26, a swipe anywhere goes back by default, which competes with panning the map.
             options={{ fullScreenGestureEnabled: false }}
           />

@@ -9,14 +9,14 @@ import type { TabParamList } from './routes';
 import { SearchHeader } from '~/components/header/SearchHeader';
 import { Icon } from '~/components/ui/Icon';
 import { playSelectionHaptic } from '~/components/ui/haptics';
-import { useLocation } from '~/hooks/useAppRuntime';
+import { useLocationStore } from '~/hooks/useAppRuntime';
 import { useNeedsLocationPermission } from '~/hooks/useCurrentSearch';
-import { AboutScreen } from '~/screens/AboutScreen';
-import { DatasetsScreen } from '~/screens/DatasetsScreen';
-import { GalleryScreen } from '~/screens/GalleryScreen';
+import { AboutTabScreen } from '~/screens/AboutTabScreen';
+import { DatasetsTabScreen } from '~/screens/DatasetsTabScreen';
+import { GalleryTabScreen } from '~/screens/GalleryTabScreen';
 import { LocationPermissionScreen } from '~/screens/LocationPermissionScreen';
-import { MapScreen } from '~/screens/MapScreen';
-import { SpeciesScreen } from '~/screens/SpeciesScreen';
+import { MapTabScreen } from '~/screens/MapTabScreen';
+import { SpeciesTabScreen } from '~/screens/SpeciesTabScreen';
 import type { DataTab } from '~/stores/loadStateStore';
 import { useTheme } from '~/theme/theme';
 
@@ -47,8 +47,8 @@ export function TabNavigator() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const needsPermission = useNeedsLocationPermission();
-  const isUndetermined = useLocation((state) => state.permission === 'undetermined');
-  const showsWelcome = needsPermission && isUndetermined;
+  const isUndetermined = useLocationStore((state) => state.permission === 'undetermined');
+  const showsFirstLaunchScreen = needsPermission && isUndetermined;
 
   return (
     <Tab.Navigator
@@ -77,7 +77,7 @@ export function TabNavigator() {
         },
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,
-          display: showsWelcome && route.name !== 'About' ? 'none' : 'flex',
+          display: showsFirstLaunchScreen && route.name !== 'About' ? 'none' : 'flex',
         },
         tabBarIcon: ({ focused }) => (
           <Icon
@@ -88,11 +88,11 @@ export function TabNavigator() {
         ),
       })}
     >
-      <Tab.Screen name="Map" component={MapScreen} />
-      <Tab.Screen name="Species" component={SpeciesScreen} />
-      <Tab.Screen name="Gallery" component={GalleryScreen} />
-      <Tab.Screen name="Datasets" component={DatasetsScreen} />
-      <Tab.Screen name="About" component={AboutScreen} />
+      <Tab.Screen name="Map" component={MapTabScreen} />
+      <Tab.Screen name="Species" component={SpeciesTabScreen} />
+      <Tab.Screen name="Gallery" component={GalleryTabScreen} />
+      <Tab.Screen name="Datasets" component={DatasetsTabScreen} />
+      <Tab.Screen name="About" component={AboutTabScreen} />
     </Tab.Navigator>
   );
 }

@@ -24,7 +24,7 @@ export type RootStackParamList = {
     kingdom: string | null | undefined;
   };
   FindSpecies: undefined;
-  PlacePicker: undefined;
+  SearchCenterPicker: undefined;
   SaveArea: { searchQuery: SearchQuery };
   SavedAreas: undefined;
   RenameArea: { areaId: string };

@@ -5,14 +5,14 @@ import { buildDatasetContributionQuery } from '~/cache/areaQueries';
 import { SectionStatus } from '~/components/area/SectionStatus';
 import { DatasetSummary } from '~/components/dataset/DatasetSummary';
 import { DatasetTopSpecies } from '~/components/dataset/DatasetTopSpecies';
-import { SpeciesRowSkeleton } from '~/components/species/SpeciesRow';
-import { FieldRow } from '~/components/ui/FieldRow';
+import { RankedSpeciesRowSkeleton } from '~/components/species/RankedSpeciesRow';
+import { DetailFieldRow } from '~/components/ui/DetailFieldRow';
 import { SectionCaption } from '~/components/ui/SectionCaption';
 import { SkeletonList } from '~/components/ui/SkeletonList';
 import { HomeBarSpacer, StackScreen } from '~/components/ui/StackScreen';
 import { useAppRuntime } from '~/hooks/useAppRuntime';
 import { useFormatters } from '~/hooks/useFormatters';
-import { useSection } from '~/hooks/useSection';
+import { useSectionQuery } from '~/hooks/useSectionQuery';
 import type { ScreenProps } from '~/navigation/routes';
 
 export function DatasetDetailScreen({ route }: ScreenProps<'DatasetDetail'>) {
@@ -20,7 +20,7 @@ export function DatasetDetailScreen({ route }: ScreenProps<'DatasetDetail'>) {
   const { t } = useTranslation();
   const { gbifClient } = useAppRuntime();
   const radius = useFormatters().formatRadius(searchQuery.radiusMeters);
-  const contribution = useSection(
+  const contribution = useSectionQuery(
     buildDatasetContributionQuery(gbifClient, searchQuery, datasetKey),
   );
   const count = contribution.data?.totalRecordCount ?? route.params.count;
@@ -30,7 +30,7 @@ export function DatasetDetailScreen({ route }: ScreenProps<'DatasetDetail'>) {
       <ScrollView contentContainerClassName="pb-6">
         <DatasetSummary datasetKey={datasetKey} />
         {(count !== null || !contribution.failure) && (
-          <FieldRow
+          <DetailFieldRow
             icon="locate-outline"
             label={t('common.withinRadius', { radius })}
             value={count === null ? null : t('common.recordCount', { count })}
@@ -45,7 +45,7 @@ export function DatasetDetailScreen({ route }: ScreenProps<'DatasetDetail'>) {
             offlineMessage={t('datasets.speciesOffline')}
             skeleton={
               <SkeletonList rowCount={3}>
-                <SpeciesRowSkeleton />
+                <RankedSpeciesRowSkeleton />
               </SkeletonList>
             }
           />

@@ -9,7 +9,7 @@ import { Button } from '~/components/ui/Button';
 import { Icon } from '~/components/ui/Icon';
 import { COMPACT_WINDOW_HEIGHT } from '~/components/ui/StateMessage';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
-import { useLocation } from '~/hooks/useAppRuntime';
+import { useLocationStore } from '~/hooks/useAppRuntime';
 import { useDeviceActions } from '~/hooks/useDeviceActions';
 
 export function LocationPermissionScreen() {
@@ -18,7 +18,7 @@ export function LocationPermissionScreen() {
   const insets = useSafeAreaInsets();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const { openSystemSettings } = useDeviceActions();
-  const { permission, wasPromptRefused, requestPermission } = useLocation((state) => state);
+  const { permission, wasPromptRefused, requestPermission } = useLocationStore((state) => state);
   const isDenied = permission === 'denied';
   // An expired "Allow once" reads as denied although the prompt still works, so it is tried first.
   const canRequest = !isDenied || !wasPromptRefused;
@@ -59,7 +59,7 @@ export function LocationPermissionScreen() {
             <Button
               variant="plain"
               label={t('permission.choosePlace')}
-              onPress={() => navigation.navigate('PlacePicker')}
+              onPress={() => navigation.navigate('SearchCenterPicker')}
             />
           </View>
         </View>

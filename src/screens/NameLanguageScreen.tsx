@@ -7,15 +7,15 @@ import { OptionRow } from '~/components/ui/OptionRow';
 import { SearchField } from '~/components/ui/SearchField';
 import { HomeBarSpacer, StackScreen } from '~/components/ui/StackScreen';
 import { StateMessage } from '~/components/ui/StateMessage';
-import { useSettings } from '~/hooks/useAppRuntime';
+import { useSettingsStore } from '~/hooks/useAppRuntime';
 import { NAME_LANGUAGES } from '~/lib/nameLanguages';
 import { matchesSearchText } from '~/lib/textSearch';
 import type { ScreenProps } from '~/navigation/routes';
 
 export function NameLanguageScreen({ navigation }: ScreenProps<'NameLanguage'>) {
   const { t } = useTranslation();
-  const nameLanguage = useSettings((state) => state.nameLanguage);
-  const updateSettings = useSettings((state) => state.updateSettings);
+  const nameLanguage = useSettingsStore((state) => state.nameLanguage);
+  const updateSettings = useSettingsStore((state) => state.updateSettings);
   const [searchText, setSearchText] = useState('');
   const languages = NAME_LANGUAGES.filter(({ endonym, englishName }) =>
     matchesSearchText(`${endonym} ${englishName}`, searchText),

@@ -6,9 +6,9 @@ import { AreaNameForm } from '~/components/savedAreas/AreaNameForm';
 import { DownloadCard } from '~/components/savedAreas/DownloadCard';
 import { SavedAreaContents } from '~/components/savedAreas/SavedAreaContents';
 import { Banner } from '~/components/ui/Banner';
-import { FieldRow } from '~/components/ui/FieldRow';
+import { DetailFieldRow } from '~/components/ui/DetailFieldRow';
 import { StackScreen } from '~/components/ui/StackScreen';
-import { useSavedAreas } from '~/hooks/useAppRuntime';
+import { useSavedAreaStore } from '~/hooks/useAppRuntime';
 import { useSearchDescription } from '~/hooks/useSearchDescription';
 import { formatCoordinates } from '~/lib/coordinates';
 import type { ScreenProps } from '~/navigation/routes';
@@ -17,9 +17,9 @@ export function SaveAreaScreen({ navigation, route }: ScreenProps<'SaveArea'>) {
   const { searchQuery } = route.params;
   const { t } = useTranslation();
   const describeSearch = useSearchDescription();
-  const startDownload = useSavedAreas((state) => state.startDownload);
-  const isDownloading = useSavedAreas((state) => state.download?.failure === null);
-  const savedArea = useSavedAreas(({ areas }) =>
+  const startDownload = useSavedAreaStore((state) => state.startDownload);
+  const isDownloading = useSavedAreaStore((state) => state.download?.failure === null);
+  const savedArea = useSavedAreaStore(({ areas }) =>
     areas.find((area) => isEqual(area.searchQuery, searchQuery)),
   );
 
@@ -30,7 +30,7 @@ export function SaveAreaScreen({ navigation, route }: ScreenProps<'SaveArea'>) {
 
   return (
     <StackScreen title={t('savedAreas.saveTitle')}>
-      <FieldRow
+      <DetailFieldRow
         icon="location-outline"
         label={formatCoordinates(searchQuery.searchCenter)}
         value={describeSearch(searchQuery)}

@@ -9,13 +9,13 @@ import { SavedAreaRow } from '~/components/savedAreas/SavedAreaRow';
 import { SavedAreaSheet } from '~/components/savedAreas/SavedAreaSheet';
 import { StackScreen } from '~/components/ui/StackScreen';
 import { StateMessage } from '~/components/ui/StateMessage';
-import { useSavedAreas } from '~/hooks/useAppRuntime';
+import { useSavedAreaStore } from '~/hooks/useAppRuntime';
 import type { ScreenProps } from '~/navigation/routes';
 
 export function SavedAreasScreen({ navigation }: ScreenProps<'SavedAreas'>) {
   const { t } = useTranslation();
-  const areas = useSavedAreas((state) => state.areas);
-  const hasDownload = useSavedAreas((state) => state.download !== null);
+  const areas = useSavedAreaStore((state) => state.areas);
+  const hasDownload = useSavedAreaStore((state) => state.download !== null);
   const [selectedAreaId, setSelectedAreaId] = useState<string | null>(null);
   const selectedArea = areas.find(({ id }) => id === selectedAreaId);
 

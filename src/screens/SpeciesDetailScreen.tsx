@@ -6,7 +6,7 @@ import { SpeciesRecords } from '~/components/species/SpeciesRecords';
 import { SpeciesSummary } from '~/components/species/SpeciesSummary';
 import { Button } from '~/components/ui/Button';
 import { buildSpeciesPageUrl } from '~/gbif/pageUrls';
-import { useMapFocus } from '~/hooks/useAppRuntime';
+import { useMapFocusStore } from '~/hooks/useAppRuntime';
 import { useDeviceActions } from '~/hooks/useDeviceActions';
 import { useSpeciesDetail } from '~/hooks/useSpeciesDetail';
 import type { ScreenProps } from '~/navigation/routes';
@@ -15,7 +15,7 @@ export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesD
   const { speciesKey, searchQuery, count } = route.params;
   const { t } = useTranslation();
   const { openUrl, shareText } = useDeviceActions();
-  const setFocusedSpeciesKey = useMapFocus((state) => state.setFocusedSpeciesKey);
+  const setFocusedSpeciesKey = useMapFocusStore((state) => state.setFocusedSpeciesKey);
   const detail = useSpeciesDetail(speciesKey, searchQuery);
   const { commonName, taxon, profile } = detail.species;
   const pageUrl = buildSpeciesPageUrl({ speciesKey, colTaxonKey: profile?.colTaxonKey ?? null });

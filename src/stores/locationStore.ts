@@ -21,8 +21,8 @@ export interface LocationState {
   lastPosition: Coordinates | null;
   checkPermission(): Promise<void>;
   requestPermission(): Promise<void>;
-  locate(): Promise<void>;
-  locateIfOutdated(): Promise<void>;
+  updateFix(): Promise<void>;
+  updateOutdatedFix(): Promise<void>;
   clearLastPosition(): Promise<void>;
 }
 
@@ -48,7 +48,7 @@ export async function loadLocationStore({ location, keyValueStorage }: Services)
   const storedPosition = createStoredFields(keyValueStorage, 'lastPosition');
   const [initialPermission, storedCoordinates] = await Promise.all([
     location.getPermission().catch(() => 'undetermined' as const),
-    storedPosition.read().catch(() => null),
+    storedPosition.readFields().catch(() => null),
   ]);
   let latestAttemptId = 0;
 
@@ -77,7 +77,7 @@ export async function loadLocationStore({ location, keyValueStorage }: Services)
         setPermission(permission);
       },
 
-      async locate() {
+      async updateFix() {
         if (get().permission !== 'granted') return;
         const attemptId = ++latestAttemptId;
         set({ isLocating: true, failure: null });
@@ -91,18 +91,18 @@ export async function loadLocationStore({ location, keyValueStorage }: Services)
         }
         set({ isLocating: false, fix: { ...outcome, fixedAt: Date.now() } });
         // A failed write only costs the instant results of the next launch.
-        storedPosition.merge(roundCoordinates(outcome)).catch(() => undefined);
+        storedPosition.mergeFields(roundCoordinates(outcome)).catch(() => undefined);
       },
 
-      async locateIfOutdated() {
-        const { fix, failure, isLocating, locate } = get();
+      async updateOutdatedFix() {
+        const { fix, failure, isLocating, updateFix } = get();
         const isOutdated = !fix || failure !== null || Date.now() - fix.fixedAt > MAX_FIX_AGE_MS;
-        if (isOutdated && !isLocating) await locate();
+        if (isOutdated && !isLocating) await updateFix();
       },
 
       async clearLastPosition() {
         set({ lastPosition: null });
-        await storedPosition.remove();
+        await storedPosition.removeRow();
       },
     };
   });

@@ -24,16 +24,16 @@ interface SettingsStoreOptions {
 export async function loadSettingsStore(options: SettingsStoreOptions) {
   const { services, freeStorage, onSaveFailure } = options;
   const storedFields = createStoredFields(services.keyValueStorage, 'settings');
-  const fields = await storedFields.read().catch(() => ({}));
+  const fields = await storedFields.readFields().catch(() => ({}));
   /** Every change since start-up, so that a later write also stores what a failed one did not. */
   const changedSettings: Partial<Settings> = {};
 
   async function saveChanges() {
     try {
-      await storedFields.merge(changedSettings);
+      await storedFields.mergeFields(changedSettings);
     } catch {
       await freeStorage();
-      await storedFields.merge(changedSettings);
+      await storedFields.mergeFields(changedSettings);
     }
   }
 

@@ -13,20 +13,20 @@ export function createStoredFields(storage: KeyValueStorage, key: string) {
   const writeQueue = new PQueue({ concurrency: 1 });
 
   /** Resolves to {} for a missing or corrupt row, and rejects when the storage cannot be read. */
-  async function read(): Promise<Fields> {
+  async function readFields(): Promise<Fields> {
     const value = await storage.getItem(key);
     const [, row] = attempt<unknown, Error>(() => JSON.parse(value ?? 'null'));
     return rowSchema.safeParse(row).data?.fields ?? {};
   }
 
   return {
-    read,
+    readFields,
     /** Merges into the stored row, so that fields which failed to load at start-up survive. */
-    merge: (fields: Fields) =>
+    mergeFields: (fields: Fields) =>
       writeQueue.add(async () => {
-        const row = { version: 1, fields: { ...(await read()), ...fields } };
+        const row = { version: 1, fields: { ...(await readFields()), ...fields } };
         await storage.setItem(key, JSON.stringify(row));
       }),
-    remove: () => writeQueue.add(() => storage.multiRemove([key])),
+    removeRow: () => writeQueue.add(() => storage.multiRemove([key])),
   };
 }

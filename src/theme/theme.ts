@@ -3,8 +3,6 @@ import { useColorScheme, vars } from 'nativewind';
 
 import palettes from './palettes.json';
 
-export type ColorName = keyof typeof palettes.light;
-
 function createTheme(scheme: keyof typeof palettes) {
   const colors = palettes[scheme];
   return {

@@ -7,7 +7,7 @@ import {
   getRedListCategory,
   getSpecies,
   listVernacularNames,
-  searchSpecies,
+  handleSpeciesSearch,
   suggestSpecies,
 } from './speciesEndpoints';
 import { getDensityTile } from './tileEndpoint';
@@ -27,7 +27,7 @@ export type Endpoint = (request: EndpointRequest) => Response | Promise<Response
 const ROUTES: [pathPattern: RegExp, endpoint: Endpoint][] = [
   [/^\/v1\/occurrence\/search$/, searchOccurrences],
   [/^\/v1\/occurrence\/(?<key>\d+)$/, getOccurrence],
-  [/^\/v1\/species\/search$/, searchSpecies],
+  [/^\/v1\/species\/search$/, handleSpeciesSearch],
   [/^\/v1\/species\/suggest$/, suggestSpecies],
   [/^\/v1\/species\/(?<key>\d+)$/, getSpecies],
   [/^\/v1\/species\/(?<key>\d+)\/vernacularNames$/, listVernacularNames],

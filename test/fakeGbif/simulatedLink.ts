@@ -22,7 +22,7 @@ export interface Transfer {
   endTime?: number;
 }
 
-export interface SimulatedLink {
+interface SimulatedLink {
   fetch: Fetch;
   transfers: Transfer[];
 }

@@ -93,7 +93,7 @@ function getSearchableNames(species: FakeSpecies, url: URL): string[] {
 }
 
 /** Matches whole words only, because prefix matching is unconfirmed for this endpoint. */
-export const searchSpecies: Endpoint = (request) => {
+export const handleSpeciesSearch: Endpoint = (request) => {
   const { url } = request;
   rejectUnknownParameters(url, [...SEARCH_PARAMETERS, 'qField', 'offset']);
   const queryWords = splitIntoWords(url.searchParams.get('q') ?? '');

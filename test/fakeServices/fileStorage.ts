@@ -2,7 +2,7 @@ import type { FileStorage } from '~/services/types';
 
 export type FileContent = string | Uint8Array;
 
-export interface FakeFileStorage extends FileStorage {
+interface FakeFileStorage extends FileStorage {
   /** Contents by path. A directory exists while it contains a file. */
   files: Map<string, FileContent>;
   /** While full, a write fails and leaves a partial file. Moves and removals still work. */
@@ -11,7 +11,7 @@ export interface FakeFileStorage extends FileStorage {
   setFullAfter(writeCount: number): void;
 }
 
-export function encodeBase64(content: FileContent): string {
+function encodeBase64(content: FileContent): string {
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
   return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
 }

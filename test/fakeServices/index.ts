@@ -39,5 +39,3 @@ export function createFakeServices({
   } satisfies Omit<Services, 'MapView'>;
   return { ...services, gbif };
 }
-
-export type FakeServices = ReturnType<typeof createFakeServices>;

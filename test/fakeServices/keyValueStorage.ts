@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '~/services/types';
 
-export interface FakeKeyValueStorage extends KeyValueStorage {
+interface FakeKeyValueStorage extends KeyValueStorage {
   /** The stored values, for inspection and for planting corrupt data. */
   items: Map<string, string>;
   /** While full, every write fails. Reads and removals still work. */

@@ -1,6 +1,6 @@
 import type { NetworkService } from '~/services/types';
 
-export interface FakeNetworkService extends NetworkService {
+interface FakeNetworkService extends NetworkService {
   isOnline(): boolean;
   setOnline(isOnline: boolean): void;
 }

@@ -12,7 +12,7 @@ type SystemActions = Pick<
 >;
 
 /** What the app handed to the operating system, oldest first. */
-export interface SystemActionLog {
+interface SystemActionLog {
   openedUrls: string[];
   copiedTexts: string[];
   sharedTexts: string[];

@@ -6,7 +6,7 @@ import { fetchDataset, fetchOrganizationTitle } from '~/gbif/datasets';
 import { fetchFacets } from '~/gbif/occurrenceSearch';
 import { fetchAreaRanking } from '~/gbif/ranking';
 import { fetchCommonNames, fetchSpeciesProfile, fetchSpeciesTaxon } from '~/gbif/species';
-import { searchSpecies } from '~/gbif/speciesSearch';
+import { fetchSpeciesMatches } from '~/gbif/speciesSearch';
 import { fetchViewportOccurrences } from '~/gbif/viewportOccurrences';
 import { datasetSchema } from '~/lib/dataset';
 import { occurrenceRecordSchema } from '~/lib/occurrence';
@@ -138,7 +138,7 @@ describeWithReferenceData('recorded GBIF responses', () => {
     };
     const client = createStubClient(({ pathname }) => new Response(bodyByPath[pathname]));
     const usages: { key: number; synonym: boolean }[] = JSON.parse(searchBody).results;
-    const matches = await searchSpecies(client, QUERY, 'any', OPTIONS);
+    const matches = await fetchSpeciesMatches(client, QUERY, 'any', OPTIONS);
     expect(matches.map(({ speciesKey }) => Number(speciesKey))).toEqual(
       usages.filter(({ synonym }) => !synonym).map(({ key }) => key),
     );

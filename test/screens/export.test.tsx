@@ -139,8 +139,8 @@ describe('offline from a saved area', () => {
 describe('a failure', () => {
   test('of one name gives no file, and a second attempt gives a whole one', async () => {
     const { gbif, actionLog } = await renderSpeciesTab({ data: createSpeciesRichArea(30) });
-    const matches = ({ pathname }: URL) => pathname === '/v1/species/1030/vernacularNames';
-    gbif.addFault({ type: 'networkFailure' }, { matches, count: 1 });
+    const matchesUrl = ({ pathname }: URL) => pathname === '/v1/species/1030/vernacularNames';
+    gbif.addFault({ type: 'networkFailure' }, { matches: matchesUrl, count: 1 });
 
     await exportList('Spreadsheet');
     expect(screen.getByText('No connection. Connect and try again')).toBeOnTheScreen();

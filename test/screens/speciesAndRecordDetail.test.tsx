@@ -205,8 +205,8 @@ describe('Record detail', () => {
 
   test('Share is busy, and sends nothing, while the dataset title loads', async () => {
     const services = createRecordServices();
-    const matches = (url) => url.pathname.startsWith('/v1/dataset/');
-    services.gbif.addFault({ type: 'delay', delayMs: 2_000 }, { matches });
+    const matchesUrl = (url) => url.pathname.startsWith('/v1/dataset/');
+    services.gbif.addFault({ type: 'delay', delayMs: 2_000 }, { matches: matchesUrl });
     await openRecord(services);
 
     await pressControl('Share');

@@ -121,7 +121,7 @@ describe('lazy loading', () => {
   test('the requests of rows that were scrolled away are aborted', async () => {
     const services = createServices(buildDistinctEntries(30));
     const { matches } = matchLookupsOf(1_001);
-    services.gbif.addFault({ type: 'hang' }, { matches });
+    services.gbif.addFault({ type: 'hang' }, { matches: matchesUrl });
     await renderTab('species', services);
 
     await scrollToRow('species-list', 20);
@@ -143,8 +143,8 @@ describe('lazy loading', () => {
 describe('rows', () => {
   test('a row whose name request failed stays, and gets its name later', async () => {
     const services = createSmallAreaServices();
-    const matches = (url) => url.pathname.endsWith(`/${SPECIES_KEYS.sparrow}/vernacularNames`);
-    services.gbif.addFault({ type: 'htmlBody' }, { matches });
+    const matchesUrl = (url) => url.pathname.endsWith(`/${SPECIES_KEYS.sparrow}/vernacularNames`);
+    services.gbif.addFault({ type: 'htmlBody' }, { matches: matchesUrl });
     await renderTab('species', services);
     expect(getItemLabels('species-item')[0]).toBe('Passer domesticus, 4 records');
     services.gbif.clearFaults();

@@ -7,7 +7,7 @@ import { createFakeServices } from '../fakeServices';
 import { App } from '~/App';
 import { GoogleMapView } from '~/services/map/GoogleMapView';
 
-export const TEST_START_TIME = new Date(2027, 0, 10, 9, 30);
+const TEST_START_TIME = new Date(2027, 0, 10, 9, 30);
 /** Longer than the 400 ms debounce, shorter than the 2 s retry delay. */
 const SETTLE_TIME_MS = 600;
 /** React renders between steps, so a chain of dependent requests completes within one call. */

@@ -57,7 +57,7 @@ export const SCREEN_ROUTES = {
   datasetDetail: () => openFirstItem('datasets', 'dataset-item'),
   photoViewer: () => openFromTab('species', /^House Sparrow/, /^Photo 1 of/),
   findSpecies: () => openFromTab('species', 'Find a species'),
-  placePicker: () => openFromTab('species', /Choose a place$/),
+  searchCenterPicker: () => openFromTab('species', /Choose a place$/),
   nameLanguage: () => openFromTab('about', /^Species names/),
   saveArea: () => openFromTab('species', 'Save for offline'),
   savedAreas: saveArea,

@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { buildDataset, buildMedia, buildOccurrence, buildSpecies } from '../fakeGbif';
 
 export const TRIP_SPECIES_KEYS = { tit: 201, robin: 203, jay: 202, tortoise: 204, oak: 205 };
-export const MUSEUM_DATASET_KEY = '00000000-0000-4000-8000-000000000002';
+const MUSEUM_DATASET_KEY = '00000000-0000-4000-8000-000000000002';
 const TESTUDINES_KEY = 11418114;
 
 /** The Species rows at the default settings. The robin and the jay tie, in reverse key order. */

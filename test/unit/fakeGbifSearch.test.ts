@@ -13,14 +13,14 @@ function requestSearch(gbif: FakeGbif, query: string): Promise<Response> {
   return gbif.fetch(`${gbif.baseUrl}/v1/occurrence/search?${query}`);
 }
 
-async function search(occurrences: FakeOccurrence[], query: string) {
+async function searchOccurrences(occurrences: FakeOccurrence[], query: string) {
   const response = await requestSearch(createFakeGbif({ occurrences }), query);
   return response.json();
 }
 
 async function searchEventDates(eventDates: (string | undefined)[], query: string) {
   const occurrences = eventDates.map((eventDate) => buildOccurrence({ eventDate }));
-  const { results } = await search(occurrences, query);
+  const { results } = await searchOccurrences(occurrences, query);
   return results.map((record: { eventDate?: string }) => record.eventDate);
 }
 
@@ -52,7 +52,10 @@ describe('fake occurrence search', () => {
   });
 
   test('omits the month and the day of an interval that spans two months', async () => {
-    const { results } = await search([buildOccurrence({ eventDate: '2020-04-02/2020-05-09' })], '');
+    const { results } = await searchOccurrences(
+      [buildOccurrence({ eventDate: '2020-04-02/2020-05-09' })],
+      '',
+    );
 
     expect([results[0].year, results[0].month, results[0].day]).toEqual([
       2020,
@@ -67,7 +70,7 @@ describe('fake occurrence search', () => {
   ])('counts an absence and a sighting with "%s" as %i', async (query, expectedCount) => {
     const occurrences = [buildOccurrence(), buildOccurrence({ occurrenceStatus: 'ABSENT' })];
 
-    expect((await search(occurrences, query)).count).toBe(expectedCount);
+    expect((await searchOccurrences(occurrences, query)).count).toBe(expectedCount);
   });
 
   test.each([
@@ -86,7 +89,7 @@ describe('fake occurrence search', () => {
     const media = [buildMedia({ type: 'Sound' })];
     const occurrence = buildOccurrence({ latitude: 0, longitude: -179.99, media });
 
-    expect((await search([occurrence], query)).count).toBe(expectedCount);
+    expect((await searchOccurrences([occurrence], query)).count).toBe(expectedCount);
   });
 
   test.each([
@@ -94,7 +97,9 @@ describe('fake occurrence search', () => {
     ['limit=500', 300],
     ['limit=30&offset=300', 1],
   ])('returns a page for "%s" with %i of 301 records', async (query, expectedLength) => {
-    expect((await search(buildOccurrences(301), query)).results).toHaveLength(expectedLength);
+    expect((await searchOccurrences(buildOccurrences(301), query)).results).toHaveLength(
+      expectedLength,
+    );
   });
 
   test('orders facet ties by the key as a string and applies the per-field limit', async () => {

@@ -5,7 +5,7 @@ const NEUTRAL_BACKGROUNDS = ['background', 'surface', 'fill'];
 
 /** Each text color, with the backgrounds that the components put it on. */
 const BACKGROUNDS_BY_TEXT_COLOR = {
-  ink: [...NEUTRAL_BACKGROUNDS, 'cream', 'accent-soft'],
+  foreground: [...NEUTRAL_BACKGROUNDS, 'cream', 'accent-soft'],
   muted: [...NEUTRAL_BACKGROUNDS, 'cream'],
   accent: [...NEUTRAL_BACKGROUNDS, 'cream', 'accent-soft'],
   'on-accent': ['accent'],

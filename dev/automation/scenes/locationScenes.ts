@@ -31,35 +31,35 @@ export const LOCATION_SCENES: Scene[] = [
     },
   },
   {
-    name: 'place-picker',
+    name: 'center-picker',
     async show(app) {
       await app.press(app.t('header.choosePlace'));
-      await app.waitForText(app.t('placePicker.hint'));
+      await app.waitForText(app.t('searchCenterPicker.hint'));
     },
   },
   {
-    name: 'place-picker-error',
+    name: 'center-picker-error',
     async show(app) {
       await app.press(app.t('header.choosePlace'));
-      await app.fillField(app.t('placePicker.coordinates'), '95.1, 21.2');
-      await app.press(app.t('placePicker.searchHere'));
-      await app.waitForText(app.t('placePicker.errors.latitudeOutOfRange'));
+      await app.fillField(app.t('searchCenterPicker.coordinates'), '95.1, 21.2');
+      await app.press(app.t('searchCenterPicker.searchHere'));
+      await app.waitForText(app.t('searchCenterPicker.errors.latitudeOutOfRange'));
     },
   },
   {
-    name: 'place-picker-without-key',
+    name: 'center-picker-without-key',
     parameters: { scenario: 'no-map-key' },
     async show(app) {
       await app.press(app.t('header.choosePlace'));
-      await app.waitForText(app.t('placePicker.hintWithoutMap'));
+      await app.waitForText(app.t('searchCenterPicker.hintWithoutMap'));
     },
   },
   {
-    name: 'place-chosen',
+    name: 'manual-center',
     async show(app) {
       await openList(app, 'species');
       await app.press(app.t('header.choosePlace'));
-      await app.press(app.t('placePicker.searchHere'));
+      await app.press(app.t('searchCenterPicker.searchHere'));
       await app.waitForText(app.t('header.chosenPlace'));
     },
   },

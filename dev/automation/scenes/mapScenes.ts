@@ -42,7 +42,7 @@ export const MAP_SCENES: Scene[] = [
       await app.waitUntilIdle();
       await app.page.getByTestId('map-content').hover({ position: { x: 100, y: 130 } });
       await app.page.mouse.down();
-      await app.waitForText(app.t('placePicker.searchHere'));
+      await app.waitForText(app.t('searchCenterPicker.searchHere'));
       await app.page.mouse.up();
     },
   },

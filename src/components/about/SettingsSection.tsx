@@ -8,7 +8,7 @@ import { Row } from '~/components/ui/Row';
 import { SectionCaption } from '~/components/ui/SectionCaption';
 import { SegmentedControl } from '~/components/ui/SegmentedControl';
 import { SettingRow } from '~/components/ui/SettingRow';
-import { useSettings } from '~/hooks/useAppRuntime';
+import { useSettingsStore } from '~/hooks/useAppRuntime';
 import { APP_LANGUAGE_ENDONYMS, APP_LANGUAGES } from '~/lib/appLanguages';
 import { UNITS } from '~/lib/distance';
 import { NAME_LANGUAGES } from '~/lib/nameLanguages';
@@ -17,7 +17,7 @@ import { APPEARANCES } from '~/lib/settings';
 export function SettingsSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { unit, nameLanguage, appLanguage, appearance, updateSettings } = useSettings(
+  const { unit, nameLanguage, appLanguage, appearance, updateSettings } = useSettingsStore(
     (state) => state,
   );
 

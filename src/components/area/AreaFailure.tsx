@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ButtonProps } from '~/components/ui/Button';
 import { StateMessage } from '~/components/ui/StateMessage';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
-import { useSavedAreas } from '~/hooks/useAppRuntime';
+import { useSavedAreaStore } from '~/hooks/useAppRuntime';
 import type { AreaResult } from '~/hooks/useAreaResult';
 import { useRefresh } from '~/hooks/useRefresh';
 
@@ -12,7 +12,7 @@ import { useRefresh } from '~/hooks/useRefresh';
 export function useAreaFailureMessage({ loadState, failure }: AreaResult<unknown>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasSavedAreas = useSavedAreas(({ areas }) => areas.length > 0);
+  const hasSavedAreas = useSavedAreaStore(({ areas }) => areas.length > 0);
   const { isRefreshing, refresh } = useRefresh();
   const retry: ButtonProps = { label: t('common.retry'), onPress: refresh, isBusy: isRefreshing };
 
@@ -31,12 +31,12 @@ export function useAreaFailureMessage({ loadState, failure }: AreaResult<unknown
     }
     const message = t(`failure.${failure ?? 'unexpected'}`);
     if (failure?.startsWith('location')) {
-      const choosePlace = {
+      const openPicker = {
         label: t('permission.choosePlace'),
-        onPress: () => navigation.navigate('PlacePicker'),
+        onPress: () => navigation.navigate('SearchCenterPicker'),
       };
       const title = t('state.locationErrorTitle');
-      return { icon: 'navigate-outline' as const, title, message, actions: [retry, choosePlace] };
+      return { icon: 'navigate-outline' as const, title, message, actions: [retry, openPicker] };
     }
     const title = t('state.errorTitle');
     return { icon: 'hourglass-outline' as const, title, message, actions: [retry] };

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ButtonProps } from '~/components/ui/Button';
 import { StateMessage, type StateMessageProps } from '~/components/ui/StateMessage';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
-import { useSettings } from '~/hooks/useAppRuntime';
+import { useSettingsStore } from '~/hooks/useAppRuntime';
 import { useFormatters } from '~/hooks/useFormatters';
 import {
   countActiveFilters,
@@ -27,7 +27,7 @@ export function useEmptyAreaMessage({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatRadius } = useFormatters();
-  const updateSettings = useSettings((state) => state.updateSettings);
+  const updateSettings = useSettingsStore((state) => state.updateSettings);
   const nextRadiusMeters = getNextRadiusStep(radiusMeters);
   const hasFilters = countActiveFilters(filters) > 0;
 
@@ -44,7 +44,7 @@ export function useEmptyAreaMessage({
           label: t('empty.widen', { radius: formatRadius(nextRadiusMeters) }),
           onPress: () => updateSettings({ radiusMeters: nextRadiusMeters }),
         }
-      : { label: t('empty.choosePlace'), onPress: () => navigation.navigate('PlacePicker') },
+      : { label: t('empty.choosePlace'), onPress: () => navigation.navigate('SearchCenterPicker') },
   );
 
   const title = t(`empty.title.${subject}`, {

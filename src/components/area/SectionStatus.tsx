@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '~/components/ui/Banner';
-import type { Section } from '~/hooks/useSection';
+import type { SectionQueryResult } from '~/hooks/useSectionQuery';
 
 interface SectionStatusProps {
-  section: Section<unknown>;
+  section: SectionQueryResult<unknown>;
   /** Names what needs a connection, for the offline state. */
   offlineMessage: string;
   skeleton: ReactNode;

@@ -50,7 +50,7 @@ export const DatasetRow = memo(function DatasetRow(props: DatasetRowProps) {
         ) : (
           <AppText
             variant="bodyStrong"
-            tone={dataset ? 'ink' : 'muted'}
+            tone={dataset ? 'foreground' : 'muted'}
             numberOfLines={3}
             className="leading-[22px]"
           >

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { LicenseRow } from '~/components/record/LicenseRow';
 import { AppText } from '~/components/ui/AppText';
 import { Button } from '~/components/ui/Button';
-import { FieldRow } from '~/components/ui/FieldRow';
+import { DetailFieldRow } from '~/components/ui/DetailFieldRow';
 import { Skeleton } from '~/components/ui/Skeleton';
 import { buildDatasetPageUrl, buildDoiUrl } from '~/gbif/pageUrls';
 import { useDataset, usePublisher } from '~/hooks/useDataset';
@@ -51,7 +51,7 @@ export function DatasetSummary({ datasetKey }: { datasetKey: string }) {
       </View>
       {dataset && <LicenseRow label={t('datasets.license')} license={dataset.license} />}
       {doi ? (
-        <FieldRow
+        <DetailFieldRow
           icon="link-outline"
           role="link"
           label={t('datasets.doi')}

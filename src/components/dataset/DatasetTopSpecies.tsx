@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { SpeciesRow } from '~/components/species/SpeciesRow';
+import { RankedSpeciesRow } from '~/components/species/RankedSpeciesRow';
 import { Banner } from '~/components/ui/Banner';
 import { useOpenSpecies } from '~/hooks/useOpenSpecies';
 import { useRankedSpecies } from '~/hooks/useRankedSpecies';
@@ -25,7 +25,7 @@ export function DatasetTopSpecies({ species, searchQuery }: DatasetTopSpeciesPro
     return <Banner tone="muted" icon="all" message={t('datasets.noSpecies')} />;
   }
   return rankedSpecies.map((item) => (
-    <SpeciesRow
+    <RankedSpeciesRow
       key={item.speciesKey}
       {...item}
       maxCount={species[0]?.count ?? 0}

@@ -10,14 +10,14 @@ import { Button } from '~/components/ui/Button';
 import { Chip } from '~/components/ui/Chip';
 import { Sheet } from '~/components/ui/Sheet';
 import { SwitchRow } from '~/components/ui/SwitchRow';
-import { useSettings } from '~/hooks/useAppRuntime';
+import { useSettingsStore } from '~/hooks/useAppRuntime';
 import { ANIMAL_GROUPS, EMPTY_FILTERS, OBSERVATION_BASES } from '~/lib/searchQuery';
 import { THREATENED_CATEGORIES } from '~/lib/species';
 
 export function FilterSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const filters = useSettings((state) => state.filters);
-  const updateFilters = useSettings((state) => state.updateFilters);
+  const filters = useSettingsStore((state) => state.filters);
+  const updateFilters = useSettingsStore((state) => state.updateFilters);
   const [resetCount, setResetCount] = useState(0);
 
   function resetFilters() {

@@ -6,7 +6,7 @@ import { Pressable } from 'react-native';
 import { AppText, BAR_MAX_FONT_SCALE } from '~/components/ui/AppText';
 import { Icon } from '~/components/ui/Icon';
 import { joinLabel } from '~/components/ui/joinLabel';
-import { useLocation, useSavedAreas, useSettings } from '~/hooks/useAppRuntime';
+import { useLocationStore, useSavedAreaStore, useSettingsStore } from '~/hooks/useAppRuntime';
 import { useFormatters } from '~/hooks/useFormatters';
 import { formatCoordinates } from '~/lib/coordinates';
 
@@ -15,9 +15,9 @@ export function LocationHint() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDistance } = useFormatters();
-  const manualCenter = useSettings((state) => state.manualSearchCenter);
-  const { fix, failure, isLocating, lastPosition } = useLocation((state) => state);
-  const savedArea = useSavedAreas(({ areas }) =>
+  const manualCenter = useSettingsStore((state) => state.manualSearchCenter);
+  const { fix, failure, isLocating, lastPosition } = useLocationStore((state) => state);
+  const savedArea = useSavedAreaStore(({ areas }) =>
     areas.find(({ searchQuery }) => isEqual(searchQuery.searchCenter, manualCenter)),
   );
 
@@ -34,7 +34,7 @@ export function LocationHint() {
     <Pressable
       role="button"
       aria-label={joinLabel(hint, t('header.choosePlace'))}
-      onPress={() => navigation.navigate('PlacePicker')}
+      onPress={() => navigation.navigate('SearchCenterPicker')}
       // The negative margin extends the 44 pt target over the title.
       className="-mt-7 min-h-11 max-w-full flex-row items-center gap-1 pt-7 active:opacity-60"
     >

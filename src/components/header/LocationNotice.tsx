@@ -5,7 +5,7 @@ import { BAR_MAX_FONT_SCALE } from '~/components/ui/AppText';
 import { Banner } from '~/components/ui/Banner';
 import { ContentColumn } from '~/components/ui/ContentColumn';
 import { Tag } from '~/components/ui/Tag';
-import { useHasManualCenter, useLocation, useSettings } from '~/hooks/useAppRuntime';
+import { useHasManualCenter, useLocationStore, useSettingsStore } from '~/hooks/useAppRuntime';
 
 const MAX_ACCURACY_METERS = 1_000;
 
@@ -13,9 +13,9 @@ const MAX_ACCURACY_METERS = 1_000;
 export function LocationNotice() {
   const { t } = useTranslation();
   const hasManualCenter = useHasManualCenter();
-  const setManualSearchCenter = useSettings((state) => state.setManualSearchCenter);
-  const radiusMeters = useSettings((state) => state.radiusMeters);
-  const accuracyMeters = useLocation((state) => state.fix?.accuracyMeters ?? 0);
+  const setManualSearchCenter = useSettingsStore((state) => state.setManualSearchCenter);
+  const radiusMeters = useSettingsStore((state) => state.radiusMeters);
+  const accuracyMeters = useLocationStore((state) => state.fix?.accuracyMeters ?? 0);
 
   if (hasManualCenter) {
     return (

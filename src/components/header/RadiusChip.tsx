@@ -4,12 +4,12 @@ import { Pressable, View } from 'react-native';
 import { AppText, BAR_MAX_FONT_SCALE } from '~/components/ui/AppText';
 import { Icon } from '~/components/ui/Icon';
 import { joinLabel } from '~/components/ui/joinLabel';
-import { useSettings } from '~/hooks/useAppRuntime';
+import { useSettingsStore } from '~/hooks/useAppRuntime';
 import { useFormatters } from '~/hooks/useFormatters';
 
 export function RadiusChip({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
-  const radiusLabel = useFormatters().formatRadius(useSettings((state) => state.radiusMeters));
+  const radiusLabel = useFormatters().formatRadius(useSettingsStore((state) => state.radiusMeters));
   return (
     <Pressable
       role="button"

@@ -6,15 +6,15 @@ import { AppText } from '~/components/ui/AppText';
 import { Button } from '~/components/ui/Button';
 import { Sheet } from '~/components/ui/Sheet';
 import { SteppedSlider } from '~/components/ui/SteppedSlider';
-import { useSettings } from '~/hooks/useAppRuntime';
+import { useSettingsStore } from '~/hooks/useAppRuntime';
 import { useFormatters } from '~/hooks/useFormatters';
 import { RADIUS_STEPS_METERS } from '~/lib/searchQuery';
 
 export function RadiusSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { formatRadius } = useFormatters();
-  const radiusMeters = useSettings((state) => state.radiusMeters);
-  const updateSettings = useSettings((state) => state.updateSettings);
+  const radiusMeters = useSettingsStore((state) => state.radiusMeters);
+  const updateSettings = useSettingsStore((state) => state.updateSettings);
   const stepLabels = RADIUS_STEPS_METERS.map(formatRadius);
 
   return (

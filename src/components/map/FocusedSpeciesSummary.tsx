@@ -5,11 +5,11 @@ import { MapSheetHeader } from './MapSheetHeader';
 
 import { buildSpeciesStatisticsQuery } from '~/cache/areaQueries';
 import { SectionStatus } from '~/components/area/SectionStatus';
-import { SpeciesRow } from '~/components/species/SpeciesRow';
+import { RankedSpeciesRow } from '~/components/species/RankedSpeciesRow';
 import { useAppRuntime } from '~/hooks/useAppRuntime';
 import { useCurrentSearch } from '~/hooks/useCurrentSearch';
 import { useOpenSpecies } from '~/hooks/useOpenSpecies';
-import { useSection } from '~/hooks/useSection';
+import { useSectionQuery } from '~/hooks/useSectionQuery';
 import type { SearchQuery } from '~/lib/searchQuery';
 
 interface FocusedSpeciesSummaryProps {
@@ -24,7 +24,7 @@ export function FocusedSpeciesSummary({ speciesKey, searchQuery }: FocusedSpecie
   const { gbifClient } = useAppRuntime();
   const { canFetch } = useCurrentSearch();
   const openSpecies = useOpenSpecies(searchQuery);
-  const statistics = useSection(
+  const statistics = useSectionQuery(
     buildSpeciesStatisticsQuery(gbifClient, searchQuery, speciesKey),
     canFetch,
   );
@@ -36,7 +36,7 @@ export function FocusedSpeciesSummary({ speciesKey, searchQuery }: FocusedSpecie
         title={count === undefined ? t('map.oneSpecies') : t('map.recordsNearby', { count })}
       />
       <BottomSheetScrollView>
-        <SpeciesRow
+        <RankedSpeciesRow
           speciesKey={speciesKey}
           count={null}
           maxCount={0}

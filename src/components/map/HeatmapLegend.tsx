@@ -41,7 +41,7 @@ export function HeatmapLegend({ selection }: { selection: RecordSelection }) {
         <AppText {...textProps}>{t('map.legend.more')}</AppText>
       </View>
       {note && (
-        <AppText {...textProps} tone="ink">
+        <AppText {...textProps} tone="foreground">
           {note}
         </AppText>
       )}

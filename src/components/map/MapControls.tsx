@@ -18,7 +18,7 @@ function ControlGroup({ children }: { children: ReactNode }) {
   );
 }
 
-function ControlButton(props: { icon: IconName; label: string; onPress: () => void }) {
+function MapControlButton(props: { icon: IconName; label: string; onPress: () => void }) {
   return (
     <Pressable
       role="button"
@@ -45,20 +45,20 @@ export function MapControls({ mapType, onMapTypeChange, onZoom, onRecenter }: Ma
   return (
     <View className="absolute bottom-3 right-3 gap-2" style={overlayStyles.container}>
       <ControlGroup>
-        <ControlButton
+        <MapControlButton
           icon={isSatellite ? 'layers' : 'layers-outline'}
           label={isSatellite ? t('map.showStandard') : t('map.showSatellite')}
           onPress={() => onMapTypeChange(isSatellite ? 'standard' : 'satellite')}
         />
       </ControlGroup>
       <ControlGroup>
-        <ControlButton icon="add" label={t('map.zoomIn')} onPress={() => onZoom(1)} />
+        <MapControlButton icon="add" label={t('map.zoomIn')} onPress={() => onZoom(1)} />
         <View className="mx-2.5 border-t-hairline border-outline" />
-        <ControlButton icon="remove" label={t('map.zoomOut')} onPress={() => onZoom(-1)} />
+        <MapControlButton icon="remove" label={t('map.zoomOut')} onPress={() => onZoom(-1)} />
       </ControlGroup>
       {onRecenter && (
         <ControlGroup>
-          <ControlButton icon="locate-outline" label={t('map.recenter')} onPress={onRecenter} />
+          <MapControlButton icon="locate-outline" label={t('map.recenter')} onPress={onRecenter} />
         </ControlGroup>
       )}
     </View>

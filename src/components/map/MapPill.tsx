@@ -35,7 +35,7 @@ export function MapPill({ label, spokenLabel, icon, endIcon, isFilled, onPress }
         <Icon name={icon} size={16} tone={isFilled ? 'on-accent' : 'accent'} />
         <AppText
           variant="secondaryMedium"
-          tone={isFilled ? 'on-accent' : 'ink'}
+          tone={isFilled ? 'on-accent' : 'foreground'}
           numberOfLines={2}
           maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           className="shrink"

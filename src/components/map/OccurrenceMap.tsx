@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AreaSummary } from './AreaSummary';
+import { AreaRankingSummary } from './AreaRankingSummary';
 import { FocusedMapView } from './FocusedMapView';
 import { FocusedSpeciesChip } from './FocusedSpeciesChip';
 import { FocusedSpeciesSummary } from './FocusedSpeciesSummary';
@@ -20,8 +20,8 @@ import { useHeatmap } from '~/hooks/map/useHeatmap';
 import { useMapCamera } from '~/hooks/map/useMapCamera';
 import type { MapLayout } from '~/hooks/map/useMapLayout';
 import { useMapMarkers } from '~/hooks/map/useMapMarkers';
+import { useMapRecordSelection } from '~/hooks/map/useMapRecordSelection';
 import { usePins } from '~/hooks/map/usePins';
-import { useRecordSelection } from '~/hooks/map/useRecordSelection';
 import { useSheetSelection } from '~/hooks/map/useSheetSelection';
 import type { AreaResult } from '~/hooks/useAreaResult';
 import type { Coordinates } from '~/lib/coordinates';
@@ -50,7 +50,7 @@ export function OccurrenceMap({ MapView, searchQuery, result, layout }: Occurren
   const [mapType, setMapType] = useState<MapType>('standard');
   const [proposedCenter, setProposedCenter] = useState<Coordinates | null>(null);
 
-  const selection = useRecordSelection(searchQuery);
+  const selection = useMapRecordSelection(searchQuery);
   const camera = useMapCamera(searchQuery, selection.speciesKey, layout);
   const { center, zoom } = camera.currentCamera;
   const showsPins = zoom >= MIN_PIN_ZOOM;
@@ -86,7 +86,7 @@ export function OccurrenceMap({ MapView, searchQuery, result, layout }: Occurren
 
   const summary =
     selection.speciesKey === null ? (
-      <AreaSummary result={result} />
+      <AreaRankingSummary result={result} />
     ) : (
       <FocusedSpeciesSummary
         speciesKey={selection.speciesKey}
@@ -99,7 +99,7 @@ export function OccurrenceMap({ MapView, searchQuery, result, layout }: Occurren
       <FocusedMapView
         MapView={MapView}
         accessibilityLabel={t('map.label')}
-        camera={camera.command}
+        camera={camera.targetCamera}
         bottomPadding={layout.collapsedSheetHeight}
         mapType={mapType}
         isDark={isDark}

@@ -14,8 +14,8 @@ import { ContentColumn } from '~/components/ui/ContentColumn';
 import { SectionCaption } from '~/components/ui/SectionCaption';
 import { SkeletonList } from '~/components/ui/SkeletonList';
 import { StateMessage } from '~/components/ui/StateMessage';
+import { useMapRecordSelection } from '~/hooks/map/useMapRecordSelection';
 import { usePins } from '~/hooks/map/usePins';
-import { useRecordSelection } from '~/hooks/map/useRecordSelection';
 import { useFormatters } from '~/hooks/useFormatters';
 import { getCircleRegion } from '~/lib/map/camera';
 import type { SearchQuery } from '~/lib/searchQuery';
@@ -25,7 +25,7 @@ export function RecordsWithoutMap({ searchQuery }: { searchQuery: SearchQuery })
   const { searchCenter, radiusMeters } = searchQuery;
   const { t } = useTranslation();
   const { formatRadius } = useFormatters();
-  const selection = useRecordSelection(searchQuery);
+  const selection = useMapRecordSelection(searchQuery);
   const region = useMemo(
     () => getCircleRegion(searchCenter, radiusMeters),
     [searchCenter, radiusMeters],

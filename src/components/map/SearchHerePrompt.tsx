@@ -7,7 +7,7 @@ import { AppText, BAR_MAX_FONT_SCALE } from '~/components/ui/AppText';
 import { Button } from '~/components/ui/Button';
 import { IconButton } from '~/components/ui/IconButton';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
-import { useSettings } from '~/hooks/useAppRuntime';
+import { useSettingsStore } from '~/hooks/useAppRuntime';
 import { formatCoordinates, type Coordinates } from '~/lib/coordinates';
 
 interface SearchHerePromptProps {
@@ -18,7 +18,7 @@ interface SearchHerePromptProps {
 /** Offers to move the search to the point of a long press. */
 export function SearchHerePrompt({ coordinates, onClose }: SearchHerePromptProps) {
   const { t } = useTranslation();
-  const setManualSearchCenter = useSettings((state) => state.setManualSearchCenter);
+  const setManualSearchCenter = useSettingsStore((state) => state.setManualSearchCenter);
   useAnnouncement(t('map.proposedPlace'));
 
   function moveSearch() {
@@ -40,7 +40,7 @@ export function SearchHerePrompt({ coordinates, onClose }: SearchHerePromptProps
       >
         {formatCoordinates(coordinates)}
       </AppText>
-      <Button variant="plain" label={t('placePicker.searchHere')} onPress={moveSearch} />
+      <Button variant="plain" label={t('searchCenterPicker.searchHere')} onPress={moveSearch} />
       <IconButton variant="plain" icon="close" label={t('common.cancel')} onPress={onClose} />
     </View>
   );

@@ -3,8 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { PhotoTile } from '~/components/photo/PhotoTile';
+import {
+  SPECIES_THUMBNAIL_SIZE,
+  type SpeciesItemProps,
+} from '~/components/species/RankedSpeciesRow';
 import { ScientificNameText } from '~/components/species/ScientificNameText';
-import { SPECIES_THUMBNAIL_SIZE, type SpeciesItemProps } from '~/components/species/SpeciesRow';
 import { AppText, BAR_MAX_FONT_SCALE } from '~/components/ui/AppText';
 import { Icon } from '~/components/ui/Icon';
 import { Skeleton } from '~/components/ui/Skeleton';
@@ -42,7 +45,7 @@ export const TopSpeciesTile = memo(function TopSpeciesTile(
       return <Skeleton className="mt-1 h-2.5 w-3/4 rounded-full" />;
     }
     const name = item.scientificName ?? '';
-    return <ScientificNameText name={name} variant="caption" tone="ink" numberOfLines={2} />;
+    return <ScientificNameText name={name} variant="caption" tone="foreground" numberOfLines={2} />;
   }
 
   return (

@@ -45,8 +45,8 @@ export function PhotoScreen({ title, photos, kingdom, onShare, children }: Photo
     width / PHOTO_ASPECT_RATIO,
     windowSize.height * MAX_PHOTO_WINDOW_FRACTION,
   );
-  const heroHeight = Math.round(photos?.length === 0 ? PLACEHOLDER_HEIGHT : photoHeight);
-  const heroSize = { width, height: heroHeight + insets.top };
+  const carouselHeight = Math.round(photos?.length === 0 ? PLACEHOLDER_HEIGHT : photoHeight);
+  const carouselSize = { width, height: carouselHeight + insets.top };
   const isOverPhoto = !isScrolled && Boolean(photos?.length);
   const buttonVariant = isScrolled ? 'filled' : 'overlay';
 
@@ -94,15 +94,15 @@ export function PhotoScreen({ title, photos, kingdom, onShare, children }: Photo
       <ScrollView
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>
-          setIsScrolled(nativeEvent.contentOffset.y > heroHeight - BAR_HEIGHT)
+          setIsScrolled(nativeEvent.contentOffset.y > carouselHeight - BAR_HEIGHT)
         }
         contentContainerStyle={{ paddingBottom: insets.bottom + 16 }}
       >
         <ContentColumn>
           {photos?.length ? (
-            <PhotoCarousel photos={photos} kingdom={kingdom} {...heroSize} />
+            <PhotoCarousel photos={photos} kingdom={kingdom} {...carouselSize} />
           ) : (
-            <PhotoTile photo={photos ? null : undefined} kingdom={kingdom} {...heroSize} />
+            <PhotoTile photo={photos ? null : undefined} kingdom={kingdom} {...carouselSize} />
           )}
           {children}
         </ContentColumn>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { FieldRow } from '~/components/ui/FieldRow';
+import { DetailFieldRow } from '~/components/ui/DetailFieldRow';
 import { useDeviceActions } from '~/hooks/useDeviceActions';
 import { parseLicense } from '~/lib/license';
 
@@ -11,7 +11,7 @@ export function LicenseRow({ label, license }: { label: string; license: string 
   const parsedLicense = parseLicense(license);
   const url = parsedLicense?.url;
   return (
-    <FieldRow
+    <DetailFieldRow
       icon="ribbon-outline"
       role="link"
       label={label}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LicenseRow } from './LicenseRow';
 
-import { FieldRow } from '~/components/ui/FieldRow';
+import { DetailFieldRow } from '~/components/ui/DetailFieldRow';
 import { useHasManualCenter } from '~/hooks/useAppRuntime';
 import { useSearchQuery } from '~/hooks/useCurrentSearch';
 import { useDataset } from '~/hooks/useDataset';
@@ -36,19 +36,19 @@ export function RecordFields({ record }: { record: OccurrenceRecord }) {
 
   return (
     <>
-      <FieldRow icon="calendar-outline" label={t('record.observed')} value={date} />
+      <DetailFieldRow icon="calendar-outline" label={t('record.observed')} value={date} />
       {distance !== undefined && (
-        <FieldRow
+        <DetailFieldRow
           icon="navigate-outline"
           label={hasManualCenter ? t('record.distanceFromPlace') : t('record.distanceFromYou')}
           value={[distance, describeUncertainty()].filter(Boolean).join(' · ')}
         />
       )}
-      <FieldRow icon="eye-outline" label={t('record.basis')} value={basis} />
+      <DetailFieldRow icon="eye-outline" label={t('record.basis')} value={basis} />
       {recordedBy !== null && (
-        <FieldRow icon="person-outline" label={t('record.recordedBy')} value={recordedBy} />
+        <DetailFieldRow icon="person-outline" label={t('record.recordedBy')} value={recordedBy} />
       )}
-      <FieldRow
+      <DetailFieldRow
         icon="library-outline"
         label={t('record.dataset')}
         value={isLoading ? null : title}

@@ -52,7 +52,7 @@ export const RecordRow = memo(function RecordRow(props: RecordRowProps) {
       )}
       <View className="flex-1">
         {title === scientificName ? (
-          <ScientificNameText name={title} tone="ink" numberOfLines={1} />
+          <ScientificNameText name={title} tone="foreground" numberOfLines={1} />
         ) : (
           <AppText variant="secondaryStrong">{title}</AppText>
         )}

@@ -6,7 +6,7 @@ import { UnsavedNameGuard } from './UnsavedNameGuard';
 
 import { Button } from '~/components/ui/Button';
 import { TextField } from '~/components/ui/TextField';
-import { normalizeSearchText } from '~/lib/textSearch';
+import { normalizeText } from '~/lib/textSearch';
 
 const MAX_NAME_LENGTH = 60;
 
@@ -24,7 +24,7 @@ export function AreaNameForm(props: AreaNameFormProps) {
   const { t } = useTranslation();
   const [inputText, setInputText] = useState(initialName);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const name = normalizeSearchText(inputText);
+  const name = normalizeText(inputText);
 
   function submitName() {
     setHasSubmitted(true);

@@ -6,7 +6,7 @@ import { AppText } from '~/components/ui/AppText';
 import { Button } from '~/components/ui/Button';
 import { Icon } from '~/components/ui/Icon';
 import { ProgressBar } from '~/components/ui/ProgressBar';
-import { useSavedAreas, useToast } from '~/hooks/useAppRuntime';
+import { useSavedAreaStore, useToastStore } from '~/hooks/useAppRuntime';
 import { useFormatters } from '~/hooks/useFormatters';
 import { formatByteCount } from '~/lib/numbers';
 
@@ -14,8 +14,8 @@ import { formatByteCount } from '~/lib/numbers';
 export function DownloadCard() {
   const { t } = useTranslation();
   const { locale } = useFormatters();
-  const { download, startDownload, cancelDownload } = useSavedAreas((state) => state);
-  const hideToast = useToast((state) => state.hideToast);
+  const { download, startDownload, cancelDownload } = useSavedAreaStore((state) => state);
+  const hideToast = useToastStore((state) => state.hideToast);
   if (!download) return null;
   const { request, fraction, byteCount, failure } = download;
   const title = t(failure ? 'savedAreas.notSaved' : 'savedAreas.saving', { name: request.name });

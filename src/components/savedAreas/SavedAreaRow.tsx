@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PhotoTile } from '~/components/photo/PhotoTile';
-import { SPECIES_THUMBNAIL_SIZE } from '~/components/species/SpeciesRow';
+import { SPECIES_THUMBNAIL_SIZE } from '~/components/species/RankedSpeciesRow';
 import { AppText } from '~/components/ui/AppText';
 import { Icon } from '~/components/ui/Icon';
 import { Row } from '~/components/ui/Row';

@@ -8,7 +8,7 @@ import { AppText } from '~/components/ui/AppText';
 import { Sheet } from '~/components/ui/Sheet';
 import { SheetAction } from '~/components/ui/SheetAction';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
-import { useSavedAreas, useSettings, useToast } from '~/hooks/useAppRuntime';
+import { useSavedAreaStore, useSettingsStore, useToastStore } from '~/hooks/useAppRuntime';
 import { useSearchDescription } from '~/hooks/useSearchDescription';
 import { formatCoordinates } from '~/lib/coordinates';
 import type { SavedArea } from '~/lib/savedArea';
@@ -18,9 +18,9 @@ export function SavedAreaSheet({ area, onClose }: { area: SavedArea; onClose: ()
   const { t } = useTranslation();
   const navigation = useNavigation();
   const describeSearch = useSearchDescription();
-  const { download, startDownload, deleteArea } = useSavedAreas((state) => state);
-  const updateSettings = useSettings((state) => state.updateSettings);
-  const showToast = useToast((state) => state.showToast);
+  const { download, startDownload, deleteArea } = useSavedAreaStore((state) => state);
+  const updateSettings = useSettingsStore((state) => state.updateSettings);
+  const showToast = useToastStore((state) => state.showToast);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const isDownloading = download?.failure === null;
   // A rename would wait for the whole update.

@@ -14,7 +14,7 @@ export function NameHeading({ commonName, scientificName }: NameHeadingProps) {
   return (
     <View accessible role="heading" className="shrink grow">
       {commonName === null ? (
-        <ScientificNameText name={scientificName} variant="title" tone="ink" />
+        <ScientificNameText name={scientificName} variant="title" tone="foreground" />
       ) : (
         <>
           <AppText variant="title">{commonName}</AppText>

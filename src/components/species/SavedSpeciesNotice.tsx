@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '~/components/ui/Banner';
-import { useSavedAreas } from '~/hooks/useAppRuntime';
+import { useSavedAreaStore } from '~/hooks/useAppRuntime';
 import { useFormatters } from '~/hooks/useFormatters';
 import { useSearchDescription } from '~/hooks/useSearchDescription';
 import { formatDate } from '~/lib/dates';
@@ -19,7 +19,7 @@ export function SavedSpeciesNotice({ speciesKey, searchQuery }: SavedSpeciesNoti
   const { t } = useTranslation();
   const { locale } = useFormatters();
   const describeSearch = useSearchDescription();
-  const area = useSavedAreas(({ areas }) =>
+  const area = useSavedAreaStore(({ areas }) =>
     findContainingArea(
       areas.filter(({ profiles }) => speciesKey in profiles),
       searchQuery,

@@ -1,7 +1,7 @@
 import { Text } from 'react-native';
 
 import { AppText, type TextVariant, type Tone } from '~/components/ui/AppText';
-import { splitScientificName } from '~/lib/scientificName';
+import { parseScientificNameParts } from '~/lib/scientificName';
 
 interface ScientificNameTextProps {
   name: string;
@@ -16,7 +16,7 @@ export function ScientificNameText(props: ScientificNameTextProps) {
   const { name, variant = 'body', tone = 'muted', ...textProps } = props;
   return (
     <AppText variant={variant} tone={tone} className="shrink" {...textProps}>
-      {splitScientificName(name).map(({ text, isItalic }, index) => (
+      {parseScientificNameParts(name).map(({ text, isItalic }, index) => (
         <Text key={index} className={isItalic ? 'font-serif-italic' : 'font-regular text-[14px]'}>
           {text}
         </Text>

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
+import { RankedSpeciesRow, RankedSpeciesRowSkeleton } from './RankedSpeciesRow';
 import { SpeciesCardRowSkeleton, SpeciesPhotoCard, useCardGrid } from './SpeciesPhotoCard';
-import { SpeciesRow, SpeciesRowSkeleton } from './SpeciesRow';
 import { SpeciesToolbar } from './SpeciesToolbar';
 
 import { AreaList } from '~/components/area/AreaList';
@@ -45,7 +45,7 @@ export function SpeciesList({ snapshot, layout }: SpeciesListProps) {
           isCards ? (
             <SpeciesPhotoCard {...item} onPress={openSpecies} />
           ) : (
-            <SpeciesRow {...item} maxCount={maxCount} onPress={openSpecies} />
+            <RankedSpeciesRow {...item} maxCount={maxCount} onPress={openSpecies} />
           )
         }
         {...viewabilityProps}
@@ -64,7 +64,7 @@ export function SpeciesListSkeleton({ layout }: Pick<SpeciesListProps, 'layout'>
         </View>
       }
     >
-      {layout === 'cards' ? <SpeciesCardRowSkeleton /> : <SpeciesRowSkeleton />}
+      {layout === 'cards' ? <SpeciesCardRowSkeleton /> : <RankedSpeciesRowSkeleton />}
     </SkeletonList>
   );
 }

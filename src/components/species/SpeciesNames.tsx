@@ -29,7 +29,7 @@ export function SpeciesNames({ item, ...textProps }: SpeciesNamesProps) {
       {scientificName !== null && (
         <ScientificNameText
           name={scientificName}
-          tone={hasFirstLine ? 'muted' : 'ink'}
+          tone={hasFirstLine ? 'muted' : 'foreground'}
           numberOfLines={2}
           {...textProps}
         />

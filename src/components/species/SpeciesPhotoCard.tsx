@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 
+import type { SpeciesItemProps } from './RankedSpeciesRow';
 import { RedListBadge } from './RedListBadge';
 import { SpeciesNames } from './SpeciesNames';
-import type { SpeciesItemProps } from './SpeciesRow';
 
 import { PhotoTile } from '~/components/photo/PhotoTile';
 import { AppText, BAR_MAX_FONT_SCALE } from '~/components/ui/AppText';

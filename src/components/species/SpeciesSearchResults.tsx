@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SpeciesRow, SpeciesRowSkeleton } from './SpeciesRow';
+import { RankedSpeciesRow, RankedSpeciesRowSkeleton } from './RankedSpeciesRow';
 
 import { Banner } from '~/components/ui/Banner';
 import { SectionCaption } from '~/components/ui/SectionCaption';
@@ -79,12 +79,12 @@ export function SpeciesSearchResults({ search, onClearText }: SpeciesSearchResul
           ListFooterComponent={
             isSearching ? (
               <SkeletonList rowCount={3}>
-                <SpeciesRowSkeleton />
+                <RankedSpeciesRowSkeleton />
               </SkeletonList>
             ) : null
           }
           renderItem={({ item, index }) => (
-            <SpeciesRow
+            <RankedSpeciesRow
               {...item}
               hasFinalRank
               shouldLoad={includesIndex(visibleRange, index)}

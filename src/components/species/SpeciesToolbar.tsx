@@ -9,7 +9,7 @@ import { AppText, BAR_MAX_FONT_SCALE } from '~/components/ui/AppText';
 import { IconButton } from '~/components/ui/IconButton';
 import { joinLabel } from '~/components/ui/joinLabel';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
-import { useSettings } from '~/hooks/useAppRuntime';
+import { useSettingsStore } from '~/hooks/useAppRuntime';
 import type { AreaSnapshot } from '~/hooks/useAreaResult';
 import { describeSpeciesCount } from '~/i18n/describeSpeciesCount';
 import { preventLineBreaks } from '~/lib/preventLineBreaks';
@@ -18,8 +18,8 @@ import type { AreaRanking } from '~/lib/ranking';
 export function SpeciesToolbar({ snapshot }: { snapshot: AreaSnapshot<AreaRanking> }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isCards = useSettings((state) => state.speciesLayout === 'cards');
-  const updateSettings = useSettings((state) => state.updateSettings);
+  const isCards = useSettingsStore((state) => state.speciesLayout === 'cards');
+  const updateSettings = useSettingsStore((state) => state.updateSettings);
   const [isExportOpen, setIsExportOpen] = useState(false);
 
   const { searchQuery, data: ranking } = snapshot;

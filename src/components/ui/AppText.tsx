@@ -17,7 +17,7 @@ const VARIANT_CLASSES = {
 };
 
 const TONE_CLASSES = {
-  ink: 'text-ink',
+  foreground: 'text-foreground',
   muted: 'text-muted',
   accent: 'text-accent',
   'on-accent': 'text-on-accent',
@@ -48,7 +48,13 @@ interface AppTextProps extends TextProps {
 }
 
 export function AppText(props: AppTextProps) {
-  const { variant = 'body', tone = 'ink', isNumeric = false, className, ...textProps } = props;
+  const {
+    variant = 'body',
+    tone = 'foreground',
+    isNumeric = false,
+    className,
+    ...textProps
+  } = props;
   return (
     <Text
       className={clsx(VARIANT_CLASSES[variant], TONE_CLASSES[tone], className)}

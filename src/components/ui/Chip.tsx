@@ -25,7 +25,7 @@ export function Chip({
   onPress,
   className,
 }: ChipProps) {
-  const tone = isSelected ? 'accent' : 'ink';
+  const tone = isSelected ? 'accent' : 'foreground';
   return (
     <Pressable
       role={role}

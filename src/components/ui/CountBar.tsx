@@ -15,7 +15,7 @@ export function CountBar({ count, maxCount }: { count: number; maxCount: number 
     <View className="items-end gap-1">
       <AppText
         variant="bodyStrong"
-        tone={count > 0 ? 'ink' : 'muted'}
+        tone={count > 0 ? 'foreground' : 'muted'}
         isNumeric
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
       >

@@ -7,7 +7,7 @@ import { Spinner } from './Spinner';
 
 const VARIANTS = {
   filled: { className: 'bg-fill', tone: 'accent' },
-  outlined: { className: 'border border-divider bg-surface', tone: 'ink' },
+  outlined: { className: 'border border-divider bg-surface', tone: 'foreground' },
   overlay: { className: 'border border-white/20 bg-black/55', tone: 'white' },
   plain: { className: '', tone: 'muted' },
 } as const;

@@ -22,7 +22,10 @@ export function OptionRow({ label, detail, isSelected, onPress }: OptionRowProps
       className="min-h-[52px] py-2"
     >
       <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
-        <AppText variant={isSelected ? 'bodyStrong' : 'body'} tone={isSelected ? 'accent' : 'ink'}>
+        <AppText
+          variant={isSelected ? 'bodyStrong' : 'body'}
+          tone={isSelected ? 'accent' : 'foreground'}
+        >
           {label}
         </AppText>
         {detail !== undefined && (

@@ -18,7 +18,7 @@ export function SettingRow({ label, value, variant = 'navigation', onPress }: Se
       onPress={onPress}
       className="min-h-[52px] py-2"
     >
-      <AppText tone={variant === 'destructive' ? 'danger' : 'ink'} className="flex-1">
+      <AppText tone={variant === 'destructive' ? 'danger' : 'foreground'} className="flex-1">
         {label}
       </AppText>
       {value !== undefined && (

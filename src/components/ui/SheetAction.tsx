@@ -36,7 +36,7 @@ export function SheetAction({
         <Icon name={icon} tone={isDestructive ? 'danger' : 'accent'} />
       </View>
       <View className="flex-1">
-        <AppText variant="bodyMedium" tone={isDestructive ? 'danger' : 'ink'}>
+        <AppText variant="bodyMedium" tone={isDestructive ? 'danger' : 'foreground'}>
           {label}
         </AppText>
         {description !== undefined && (

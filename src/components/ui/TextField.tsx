@@ -50,7 +50,7 @@ export function TextField({ label, icon, errorMessage, className, ...inputProps 
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           // No line height: iOS misaligns single-line input text that has one.
-          className="min-h-11 min-w-0 flex-1 font-regular text-[16px] text-ink web:outline-none"
+          className="min-h-11 min-w-0 flex-1 font-regular text-[16px] text-foreground web:outline-none"
           {...inputProps}
         />
         {inputProps.value !== '' && (

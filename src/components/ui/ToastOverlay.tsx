@@ -6,14 +6,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, BAR_MAX_FONT_SCALE } from './AppText';
 import { Icon } from './Icon';
 
-import { useToast } from '~/hooks/useAppRuntime';
+import { useToastStore } from '~/hooks/useAppRuntime';
 
 const DURATION_MS = { success: 2_500, failure: 5_000 };
 /** On a phone the toast covers the whole bar, rather than part of its title. */
 const MAX_WIDTH = 480;
 
 export function ToastOverlay() {
-  const { toast, hideToast } = useToast((state) => state);
+  const { toast, hideToast } = useToastStore((state) => state);
   const insets = useSafeAreaInsets();
 
   useEffect(() => {

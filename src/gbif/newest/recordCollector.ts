@@ -15,7 +15,7 @@ export const MAX_RECORDS_PER_REQUEST = 60;
 const MAX_RESULT_WINDOW = 100_000;
 
 /** The last record of the previous page, and how many records of its date were returned. */
-export interface StartPosition extends SortKey {
+interface StartPosition extends SortKey {
   sameDateCount: number;
 }
 

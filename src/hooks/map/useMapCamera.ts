@@ -27,16 +27,16 @@ export function useMapCamera(
   { mapSize, isMeasured }: MapLayout,
 ) {
   const fittedCamera = fitCircle(searchCenter, radiusMeters, mapSize);
-  // The region is predicted from a command, so that pins load during its animation.
+  // The region is predicted from the target camera, so that pins load during its animation.
   const predictRegion = (camera: MapCamera) =>
     isMeasured ? convertCameraToRegion(camera, mapSize) : null;
-  const [command, setCommand] = useState(fittedCamera);
+  const [targetCamera, setTargetCamera] = useState(fittedCamera);
   const [region, setRegion] = useState(predictRegion(fittedCamera));
   const [hasUserMoved, setHasUserMoved] = useState(false);
-  const currentCamera = region ? convertRegionToCamera(region, mapSize.width) : command;
+  const currentCamera = region ? convertRegionToCamera(region, mapSize.width) : targetCamera;
 
   function changeCamera(camera: MapCamera, { isUserMove }: { isUserMove: boolean }) {
-    setCommand(camera);
+    setTargetCamera(camera);
     setRegion(predictRegion(camera));
     setHasUserMoved(isUserMove);
   }
@@ -55,16 +55,16 @@ export function useMapCamera(
   if (needsFit) recenter();
   if (needsFit || speciesKey !== lastFit.speciesKey) setLastFit(fit);
 
-  // A map that mounts again on the next focus starts from the command.
+  // A map that mounts again on the next focus starts from the target camera.
   const isFocused = useIsFocused();
   const [wasFocused, setWasFocused] = useState(isFocused);
   if (isFocused !== wasFocused) {
     setWasFocused(isFocused);
-    if (!isFocused && !needsFit) setCommand(currentCamera);
+    if (!isFocused && !needsFit) setTargetCamera(currentCamera);
   }
 
   return {
-    command,
+    targetCamera,
     region,
     currentCamera,
     moveCamera: (camera: MapCamera) => changeCamera(camera, { isUserMove: true }),

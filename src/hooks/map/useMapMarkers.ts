@@ -41,7 +41,7 @@ export function useMapMarkers(
     {
       id: 'search-center',
       coordinates: searchCenter,
-      icon: hasManualCenter ? 'chosen-place' : 'device-position',
+      icon: hasManualCenter ? 'manual-center' : 'device-position',
       opacity: 1,
       zIndex: Z_INDEXES.center,
       accessibilityLabel: hasManualCenter ? t('header.chosenPlace') : t('map.yourPosition'),
@@ -52,7 +52,7 @@ export function useMapMarkers(
     markers.push({
       id: 'proposed-center',
       coordinates: proposedCenter,
-      icon: 'chosen-place',
+      icon: 'manual-center',
       opacity: 1,
       zIndex: Z_INDEXES.proposedCenter,
       accessibilityLabel: t('map.proposedPlace'),

@@ -6,7 +6,7 @@ export const CLUSTER_COUNT_STEPS = [2, 3, 4, 5, 6, 7, 8, 9, 10, 20, 30, 50, 100,
 
 export type MarkerIcon =
   | 'device-position'
-  | 'chosen-place'
+  | 'manual-center'
   | `pin-${Group}`
   | `cluster-${(typeof CLUSTER_COUNT_STEPS)[number]}`;
 

@@ -5,7 +5,7 @@ import type { MarkerIcon } from '~/lib/map/markers';
 /** scripts/generateMapMarkers.ts writes these files. */
 export const MARKER_IMAGES: Record<MarkerIcon, ImageRequireSource> = {
   'device-position': require('../../../assets/map/device-position.png'),
-  'chosen-place': require('../../../assets/map/chosen-place.png'),
+  'manual-center': require('../../../assets/map/manual-center.png'),
   'pin-all': require('../../../assets/map/pin-all.png'),
   'pin-animals': require('../../../assets/map/pin-animals.png'),
   'pin-plants': require('../../../assets/map/pin-plants.png'),

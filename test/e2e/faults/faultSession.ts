@@ -121,7 +121,7 @@ export async function createFaultSession() {
       actions.openTab(model);
     },
 
-    async restart({ elapsedHours }) {
+    async restartApp({ elapsedHours }) {
       changedSettings = {};
       model.settings = storageMode === 'unreadable' ? DEFAULT_SETTINGS : storedSettings;
       model.centerMeters = null;

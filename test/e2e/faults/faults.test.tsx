@@ -51,7 +51,7 @@ test.each(range(1, SEQUENCE_COUNT + 1))('seed %i: faults break no invariant', as
   await advanceTime(MAX_LOADING_TIME_MS);
   expectExactResults(model);
 
-  await actions.restart({ elapsedHours: 0 });
+  await actions.restartApp({ elapsedHours: 0 });
   await advanceTime();
   expectHeaderShowsSettings(model);
   await expectSavedAreaIntact(services);

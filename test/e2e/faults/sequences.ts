@@ -35,7 +35,7 @@ const action = fc.oneof(
   defineAction('pullToRefresh', 2),
   defineAction('clearCache', 1),
   defineAction('updateSavedArea', 1),
-  defineAction('restart', 2, { elapsedHours: fc.constantFrom(0, 0, 1, 25) }),
+  defineAction('restartApp', 2, { elapsedHours: fc.constantFrom(0, 0, 1, 25) }),
   defineAction('addFault', 6, {
     fault,
     count: fc.constantFrom(1, 2, 5, 30),

@@ -26,7 +26,7 @@ describe.each([
       fontFamily: 'SourceSerif4_600SemiBold',
       fontSize: 28,
       lineHeight: 34,
-      color: colors.ink,
+      color: colors.foreground,
     });
   });
 
@@ -78,7 +78,7 @@ describe.each([
     expect(screen.getByRole('searchbox')).toHaveStyle({
       fontFamily: 'Inter_400Regular',
       minHeight: 44,
-      color: colors.ink,
+      color: colors.foreground,
     });
   });
 });

@@ -64,7 +64,7 @@ describe('safe area', () => {
   test.each([
     ['permission', 'Choose a place instead', 'contentContainerStyle'],
     ['recordDetail', 'Copy citation', 'contentContainerStyle'],
-    ['placePicker', 'Use my location', 'style'],
+    ['searchCenterPicker', 'Use my location', 'style'],
     ['radiusSheet', 'Done', 'style'],
   ])('the last button of %s ends above the home bar', async (screenName, buttonName, styleProp) => {
     await SCREEN_ROUTES[screenName]();
@@ -74,31 +74,34 @@ describe('safe area', () => {
   });
 });
 
-describe.each(['findSpecies', 'placePicker', 'saveArea'])('keyboard over %s', (screenName) => {
-  beforeEach(async () => {
-    await SCREEN_ROUTES[screenName]();
-    fireEvent(screen.getByTestId('stack-screen'), 'layout', {
-      persist() {},
-      nativeEvent: { layout: WINDOW },
+describe.each(['findSpecies', 'searchCenterPicker', 'saveArea'])(
+  'keyboard over %s',
+  (screenName) => {
+    beforeEach(async () => {
+      await SCREEN_ROUTES[screenName]();
+      fireEvent(screen.getByTestId('stack-screen'), 'layout', {
+        persist() {},
+        nativeEvent: { layout: WINDOW },
+      });
+      await emitKeyboardEvent('Show');
     });
-    await emitKeyboardEvent('Show');
-  });
 
-  test("the content, with its home bar padding, ends at the keyboard's top edge", () => {
-    expect(screen.getByTestId('stack-screen')).toHaveStyle({
-      paddingBottom: KEYBOARD_HEIGHT - INSETS.bottom,
+    test("the content, with its home bar padding, ends at the keyboard's top edge", () => {
+      expect(screen.getByTestId('stack-screen')).toHaveStyle({
+        paddingBottom: KEYBOARD_HEIGHT - INSETS.bottom,
+      });
     });
-  });
 
-  test('the content takes the space back when the keyboard hides', async () => {
-    await emitKeyboardEvent('Hide');
+    test('the content restores its height when the keyboard hides', async () => {
+      await emitKeyboardEvent('Hide');
 
-    expect(screen.getByTestId('stack-screen')).toHaveStyle({ paddingBottom: 0 });
-  });
+      expect(screen.getByTestId('stack-screen')).toHaveStyle({ paddingBottom: 0 });
+    });
 
-  test('the first tap reaches a control instead of only dismissing the keyboard', () => {
-    const scrollViews = findExposedViews((props) => props.keyboardShouldPersistTaps);
+    test('the first tap reaches a control instead of only dismissing the keyboard', () => {
+      const scrollViews = findExposedViews((props) => props.keyboardShouldPersistTaps);
 
-    expect(scrollViews.at(-1).props.keyboardShouldPersistTaps).toBe('handled');
-  });
-});
+      expect(scrollViews.at(-1).props.keyboardShouldPersistTaps).toBe('handled');
+    });
+  },
+);

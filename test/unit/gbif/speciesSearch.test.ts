@@ -2,7 +2,7 @@ import { buildOccurrences, buildSpecies } from '../../fakeGbif';
 
 import { createTestClient, OPTIONS, QUERY } from './support';
 
-import { searchSpecies } from '~/gbif/speciesSearch';
+import { fetchSpeciesMatches } from '~/gbif/speciesSearch';
 
 const DATA = {
   species: [
@@ -20,34 +20,39 @@ test.each([
   ['a common name', 'house sparrow'],
   ['a scientific name', 'Passer domesticus'],
   ['a scientific prefix', 'Passer dom'],
-])('searchSpecies finds a species once by %s', async (_, text) => {
-  expect(await searchSpecies(createTestClient(DATA).client, QUERY, text, OPTIONS)).toMatchObject([
-    { canonicalName: 'Passer domesticus', authorship: '(Linnaeus, 1758)' },
-  ]);
+])('fetchSpeciesMatches finds a species once by %s', async (_, text) => {
+  expect(
+    await fetchSpeciesMatches(createTestClient(DATA).client, QUERY, text, OPTIONS),
+  ).toMatchObject([{ canonicalName: 'Passer domesticus', authorship: '(Linnaeus, 1758)' }]);
 });
 
-test('searchSpecies lists species recorded nearby first, with their counts', async () => {
-  const matches = await searchSpecies(createTestClient(DATA).client, QUERY, 'sparrow', OPTIONS);
+test('fetchSpeciesMatches lists species recorded nearby first, with their counts', async () => {
+  const matches = await fetchSpeciesMatches(
+    createTestClient(DATA).client,
+    QUERY,
+    'sparrow',
+    OPTIONS,
+  );
   expect(matches).toMatchObject([
     { commonNames: { eng: ['Tree Sparrow'] }, count: 3 },
     { commonNames: { eng: ['House Sparrow'] }, count: 0 },
   ]);
 });
 
-test('searchSpecies makes no occurrence search when no name matches', async () => {
+test('fetchSpeciesMatches makes no occurrence search when no name matches', async () => {
   const { gbif, client } = createTestClient(DATA);
-  expect(await searchSpecies(client, QUERY, 'unicorn', OPTIONS)).toEqual([]);
+  expect(await fetchSpeciesMatches(client, QUERY, 'unicorn', OPTIONS)).toEqual([]);
   expect(gbif.requests.map(({ url }) => url.pathname)).not.toContain('/v1/occurrence/search');
 });
 
-test('searchSpecies makes no request for blank text', async () => {
+test('fetchSpeciesMatches makes no request for blank text', async () => {
   const { gbif, client } = createTestClient(DATA);
-  expect(await searchSpecies(client, QUERY, '  ', OPTIONS)).toEqual([]);
+  expect(await fetchSpeciesMatches(client, QUERY, '  ', OPTIONS)).toEqual([]);
   expect(gbif.requests).toEqual([]);
 });
 
-test('searchSpecies sends URL syntax as text', async () => {
+test('fetchSpeciesMatches sends URL syntax as text', async () => {
   const { gbif, client } = createTestClient(DATA);
-  await searchSpecies(client, QUERY, 'tit&limit=1#?%', OPTIONS);
+  await fetchSpeciesMatches(client, QUERY, 'tit&limit=1#?%', OPTIONS);
   expect(gbif.requests[0]?.url.searchParams.get('q')).toBe('tit&limit=1#?%');
 });

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import { buildChecklistRow } from './checklistRow';
 
-import { buildChecklistCsv } from '~/lib/checklistCsv';
+import { serializeChecklistCsv } from '~/lib/checklistCsv';
 
 const COLUMN_TITLES = {
   rank: 'Rank',
@@ -15,17 +15,17 @@ const COLUMN_TITLES = {
 };
 
 function exportCommonName(commonName: string): string | undefined {
-  const csv = buildChecklistCsv([buildChecklistRow({ commonName })], COLUMN_TITLES);
+  const csv = serializeChecklistCsv([buildChecklistRow({ commonName })], COLUMN_TITLES);
   return Papa.parse<Record<string, string>>(csv, { header: true, delimiter: ',' }).data[0]?.Name;
 }
 
-describe('buildChecklistCsv', () => {
+describe('serializeChecklistCsv', () => {
   test('writes a byte order mark, a header and one CRLF line per species', () => {
     const rows = [
       buildChecklistRow(),
       buildChecklistRow({ commonName: null, family: null, redListCategory: null, count: 2 }),
     ];
-    expect(buildChecklistCsv(rows, COLUMN_TITLES).split('\r\n')).toEqual([
+    expect(serializeChecklistCsv(rows, COLUMN_TITLES).split('\r\n')).toEqual([
       '\ufeffRank,Name,Species,Family,IUCN,Records,Source',
       '1,Great Tit,Parus major,Paridae,LC,1234,https://www.gbif.org/species/9515886',
       '2,,Parus major,,,2,https://www.gbif.org/species/9515886',

@@ -2,16 +2,16 @@ import * as fc from 'fast-check';
 
 import { PROPERTY_OPTIONS } from './propertyOptions';
 
-import { splitScientificName } from '~/lib/scientificName';
+import { parseScientificNameParts } from '~/lib/scientificName';
 
 /** Encloses each italic part in asterisks. */
 function markItalics(name: string): string {
-  return splitScientificName(name)
+  return parseScientificNameParts(name)
     .map(({ text, isItalic }) => (isItalic ? `*${text}*` : text))
     .join('');
 }
 
-describe('splitScientificName', () => {
+describe('parseScientificNameParts', () => {
   test.each([
     '*Parus major*',
     '*Parus major* Linnaeus, 1758',
@@ -47,7 +47,7 @@ describe('splitScientificName', () => {
   test('returns parts that concatenate to the input', () => {
     const property = fc.property(nameArbitrary, (name) => {
       expect(
-        splitScientificName(name)
+        parseScientificNameParts(name)
           .map(({ text }) => text)
           .join(''),
       ).toBe(name);
@@ -57,7 +57,7 @@ describe('splitScientificName', () => {
 
   test('alternates italic and upright parts', () => {
     const property = fc.property(nameArbitrary, (name) =>
-      splitScientificName(name).every(
+      parseScientificNameParts(name).every(
         (part, index, parts) => part.isItalic !== parts[index - 1]?.isItalic,
       ),
     );

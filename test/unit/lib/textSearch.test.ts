@@ -1,4 +1,4 @@
-import { matchesSearchText, normalizeSearchText } from '~/lib/textSearch';
+import { matchesSearchText, normalizeText } from '~/lib/textSearch';
 
 describe('matchesSearchText', () => {
   test.each([
@@ -29,12 +29,12 @@ describe('matchesSearchText', () => {
   });
 });
 
-describe('normalizeSearchText', () => {
+describe('normalizeText', () => {
   test('trims and collapses whitespace', () => {
-    expect(normalizeSearchText(' Parus \u00a0 major\n')).toBe('Parus major');
+    expect(normalizeText(' Parus \u00a0 major\n')).toBe('Parus major');
   });
 
   test('composes accents', () => {
-    expect(normalizeSearchText('Me\u0301sange')).toBe('M\u00e9sange');
+    expect(normalizeText('Me\u0301sange')).toBe('M\u00e9sange');
   });
 });

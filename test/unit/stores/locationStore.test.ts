@@ -25,7 +25,7 @@ describe('last position', () => {
       const services = createFakeServices();
       services.location.setState({ fix: { ...position, accuracyMeters: 5 } });
 
-      await (await loadLocationStore(services)).getState().locate();
+      await (await loadLocationStore(services)).getState().updateFix();
 
       expect(await loadLastPosition(services)).toEqual(roundCoordinates(position));
     });
@@ -51,7 +51,7 @@ describe('last position', () => {
   test('clearLastPosition removes the stored position and keeps the fix', async () => {
     const services = createFakeServices();
     const store = await loadLocationStore(services);
-    await store.getState().locate();
+    await store.getState().updateFix();
 
     await store.getState().clearLastPosition();
 
@@ -65,7 +65,7 @@ describe('permission', () => {
     const services = createFakeServices();
     services.location.setState({ fixMode: 'deferred' });
     const store = await loadLocationStore(services);
-    const locatePromise = store.getState().locate();
+    const locatePromise = store.getState().updateFix();
     await waitForPendingTasks();
     services.location.setState({ permission: 'denied' });
     await store.getState().checkPermission();
@@ -81,7 +81,7 @@ describe('permission', () => {
     const store = await loadLocationStore(services);
     services.location.setState({ permission: 'denied' });
 
-    await store.getState().locate();
+    await store.getState().updateFix();
 
     expect(store.getState()).toMatchObject({ permission: 'denied', failure: null });
   });

@@ -10,7 +10,7 @@ import { useServices } from '~/hooks/useAppRuntime';
 import { useAreaRanking } from '~/hooks/useAreaRanking';
 import { useSearchQuery } from '~/hooks/useCurrentSearch';
 
-export function MapScreen() {
+export function MapTabScreen() {
   const { MapView } = useServices();
   const result = useAreaRanking('Map');
   const searchQuery = useSearchQuery();

@@ -3,7 +3,7 @@ import { EmptyArea } from '~/components/area/EmptyArea';
 import { DatasetList, DatasetListSkeleton } from '~/components/dataset/DatasetList';
 import { useAreaRanking } from '~/hooks/useAreaRanking';
 
-export function DatasetsScreen() {
+export function DatasetsTabScreen() {
   const result = useAreaRanking('Datasets');
   return (
     <AreaContent result={result} skeleton={<DatasetListSkeleton />}>

@@ -17,7 +17,9 @@ export interface SpeciesItemProps extends SpeciesItemSource {
   onPress: (speciesKey: string, count: number | null) => void;
 }
 
-export const SpeciesRow = memo(function SpeciesRow(props: SpeciesItemProps & { maxCount: number }) {
+export const RankedSpeciesRow = memo(function RankedSpeciesRow(
+  props: SpeciesItemProps & { maxCount: number },
+) {
   const { speciesKey, count, maxCount, hasFinalRank, onPress } = props;
   const item = useSpeciesItem(props);
   return (
@@ -50,7 +52,7 @@ export const SpeciesRow = memo(function SpeciesRow(props: SpeciesItemProps & { m
   );
 });
 
-export function SpeciesRowSkeleton() {
+export function RankedSpeciesRowSkeleton() {
   return (
     <Row className="h-20">
       <Skeleton className="size-[60px] rounded-xl" />

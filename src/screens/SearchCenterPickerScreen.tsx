@@ -1,23 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { PlacePickerMap } from '~/components/map/PlacePickerMap';
+import { SearchCenterPickerMap } from '~/components/map/SearchCenterPickerMap';
 import { AppText } from '~/components/ui/AppText';
 import { Button } from '~/components/ui/Button';
 import { StackScreen } from '~/components/ui/StackScreen';
 import { TextField } from '~/components/ui/TextField';
-import { usePlacePicker } from '~/hooks/map/usePlacePicker';
+import { useSearchCenterPicker } from '~/hooks/map/useSearchCenterPicker';
 import { useServices } from '~/hooks/useAppRuntime';
 
-export function PlacePickerScreen() {
+export function SearchCenterPickerScreen() {
   const { t } = useTranslation();
   const { MapView } = useServices();
-  const picker = usePlacePicker();
-  const errorMessage = picker.errorCode && t(`placePicker.errors.${picker.errorCode}`);
+  const picker = useSearchCenterPicker();
+  const errorMessage = picker.errorCode && t(`searchCenterPicker.errors.${picker.errorCode}`);
 
   return (
     <StackScreen title={t('header.choosePlace')}>
-      {MapView && <PlacePickerMap MapView={MapView} picker={picker} />}
+      {MapView && <SearchCenterPickerMap MapView={MapView} picker={picker} />}
       <ScrollView
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
@@ -25,8 +25,8 @@ export function PlacePickerScreen() {
         contentContainerClassName="px-4 pb-2 pt-3"
       >
         <TextField
-          label={t('placePicker.coordinates')}
-          placeholder={t('placePicker.placeholder')}
+          label={t('searchCenterPicker.coordinates')}
+          placeholder={t('searchCenterPicker.placeholder')}
           // Unlike a decimal pad, this has the comma, the minus sign and the letters N, S, E and W.
           keyboardType="numbers-and-punctuation"
           autoCapitalize="characters"
@@ -37,17 +37,17 @@ export function PlacePickerScreen() {
           value={picker.text}
           errorMessage={errorMessage}
           onChangeText={picker.changeText}
-          onSubmitEditing={picker.submit}
+          onSubmitEditing={picker.submitCoordinates}
         />
         {!errorMessage && (
           <AppText variant="secondary" tone="muted" className="mt-1.5">
-            {MapView ? t('placePicker.hint') : t('placePicker.hintWithoutMap')}
+            {MapView ? t('searchCenterPicker.hint') : t('searchCenterPicker.hintWithoutMap')}
           </AppText>
         )}
         <Button
           icon="search-outline"
-          label={t('placePicker.searchHere')}
-          onPress={picker.submit}
+          label={t('searchCenterPicker.searchHere')}
+          onPress={picker.submitCoordinates}
           className="mb-1 mt-3"
         />
         <Button

@@ -1,12 +1,12 @@
 import { AreaContent } from '~/components/area/AreaContent';
 import { EmptyArea } from '~/components/area/EmptyArea';
 import { SpeciesList, SpeciesListSkeleton } from '~/components/species/SpeciesList';
-import { useSettings } from '~/hooks/useAppRuntime';
+import { useSettingsStore } from '~/hooks/useAppRuntime';
 import { useAreaRanking } from '~/hooks/useAreaRanking';
 
-export function SpeciesScreen() {
+export function SpeciesTabScreen() {
   const result = useAreaRanking('Species');
-  const layout = useSettings((state) => state.speciesLayout);
+  const layout = useSettingsStore((state) => state.speciesLayout);
   return (
     <AreaContent result={result} skeleton={<SpeciesListSkeleton layout={layout} />}>
       {(snapshot) =>

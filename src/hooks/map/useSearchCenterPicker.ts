@@ -8,22 +8,24 @@ import { MIN_ZOOM, type MapCamera } from '~/lib/map/camera';
 import { parseCoordinates, type CoordinateErrorCode } from '~/lib/parseCoordinates';
 
 /** A phone shows about 10 km: a town with its surroundings. */
-const PLACE_ZOOM = 12;
+const PICKER_ZOOM = 12;
 const WORLD_CAMERA = { center: { latitude: 35, longitude: 10 }, zoom: MIN_ZOOM };
 
 /** Keeps the map and the coordinates field in step. The field's text is what gets submitted. */
-export function usePlacePicker() {
+export function useSearchCenterPicker() {
   const navigation = useNavigation();
   const { settingsStore, locationStore } = useAppRuntime();
   const center = useSearchQuery()?.searchCenter;
-  const [command, setCommand] = useState(center ? { center, zoom: PLACE_ZOOM } : WORLD_CAMERA);
-  const currentCamera = useRef(command);
+  const [targetCamera, setTargetCamera] = useState(
+    center ? { center, zoom: PICKER_ZOOM } : WORLD_CAMERA,
+  );
+  const currentCamera = useRef(targetCamera);
   const [text, setText] = useState(center ? formatCoordinates(center) : '');
   const [errorCode, setErrorCode] = useState<CoordinateErrorCode | null>(null);
 
   function moveCamera(getCamera: (current: MapCamera) => MapCamera) {
     currentCamera.current = getCamera(currentCamera.current);
-    setCommand(currentCamera.current);
+    setTargetCamera(currentCamera.current);
   }
 
   function replaceText(newText: string) {
@@ -37,7 +39,7 @@ export function usePlacePicker() {
   }
 
   return {
-    command,
+    targetCamera,
     text,
     errorCode,
     moveCamera,
@@ -56,10 +58,10 @@ export function usePlacePicker() {
       replaceText(newText);
       const result = parseCoordinates(newText);
       if ('error' in result) return;
-      moveCamera(({ zoom }) => ({ center: result.coordinates, zoom: Math.max(zoom, PLACE_ZOOM) }));
+      moveCamera(({ zoom }) => ({ center: result.coordinates, zoom: Math.max(zoom, PICKER_ZOOM) }));
     },
 
-    submit() {
+    submitCoordinates() {
       const result = parseCoordinates(text);
       if ('error' in result) setErrorCode(result.error);
       else closeWithCenter(result.coordinates);
@@ -73,4 +75,4 @@ export function usePlacePicker() {
   };
 }
 
-export type PlacePicker = ReturnType<typeof usePlacePicker>;
+export type SearchCenterPicker = ReturnType<typeof useSearchCenterPicker>;

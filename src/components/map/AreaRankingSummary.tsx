@@ -78,7 +78,7 @@ function TopSpecies({ snapshot }: { snapshot: AreaSnapshot<AreaRanking> }) {
 }
 
 /** The sheet's content while zoomed out: the record count and the top species of the circle. */
-export function AreaSummary({ result }: { result: AreaResult<AreaRanking> }) {
+export function AreaRankingSummary({ result }: { result: AreaResult<AreaRanking> }) {
   const { snapshot, loadState, isEmpty } = result;
   if (!snapshot) {
     const hasFailed = loadState === 'error' || loadState === 'offline';

@@ -3,7 +3,7 @@ import { EmptyArea } from '~/components/area/EmptyArea';
 import { GalleryGrid, GalleryGridSkeleton } from '~/components/gallery/GalleryGrid';
 import { useGallery } from '~/hooks/useGallery';
 
-export function GalleryScreen() {
+export function GalleryTabScreen() {
   const gallery = useGallery();
   return (
     <AreaContent result={gallery.result} skeleton={<GalleryGridSkeleton />}>

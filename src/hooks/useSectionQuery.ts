@@ -4,7 +4,7 @@ import { useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-
 import { getRequestFailure } from '~/cache/retryPolicy';
 import type { RequestFailure } from '~/lib/loadState';
 
-export interface Section<TData> {
+export interface SectionQueryResult<TData> {
   data: TData | undefined;
   failure: RequestFailure | null;
   /** Repeats every failed request of the screen, because one outage usually fails them all. */
@@ -12,10 +12,10 @@ export interface Section<TData> {
 }
 
 /** Loads one part of a screen, which fails independently of the others. */
-export function useSection<TData>(
+export function useSectionQuery<TData>(
   options: UseQueryOptions<TData>,
   isEnabled = true,
-): Section<TData> {
+): SectionQueryResult<TData> {
   const isFocused = useIsFocused();
   const queryClient = useQueryClient();
   const { data, error } = useQuery({ ...options, enabled: isEnabled && isFocused });

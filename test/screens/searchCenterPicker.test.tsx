@@ -18,7 +18,7 @@ async function openPicker(services = createSmallAreaServices()) {
   return services;
 }
 
-async function searchAt(text: string) {
+async function submitCoordinates(text: string) {
   fireEvent.changeText(getField(), text);
   await pressControl('Search here');
 }
@@ -48,14 +48,14 @@ test('typed text survives the camera move that it causes', async () => {
 test('typed coordinates work without the location permission', async () => {
   const location = createFakeLocationService({ permission: 'denied' });
   const { gbif } = await openPicker(createSmallAreaServices({ location }));
-  await searchAt('42.6593 N 20.2887 E');
+  await submitCoordinates('42.6593 N 20.2887 E');
 
   expect(listRankingCircles(gbif)).toEqual([PLACE_CIRCLE]);
 });
 
 test('typed coordinates work without a map', async () => {
   const { gbif } = await openPicker({ ...createSmallAreaServices(), MapView: null });
-  await searchAt('42.6593, 20.2887');
+  await submitCoordinates('42.6593, 20.2887');
 
   expect(listRankingCircles(gbif).at(-1)).toBe(PLACE_CIRCLE);
 });
@@ -70,14 +70,14 @@ test.each([
   ['Pristina', /aren’t coordinates/],
 ])('the input "%s" gets a message that names the cause', async (text, expectedMessage) => {
   await openPicker();
-  await searchAt(text);
+  await submitCoordinates(text);
 
   expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
 });
 
 test('"Use my location" returns to the device position', async () => {
   await openPicker();
-  await searchAt('42.6593, 20.2887');
+  await submitCoordinates('42.6593, 20.2887');
   await pressControl(/Choose a place/);
   await pressControl('Use my location');
 

@@ -6,7 +6,7 @@ import { Row } from './Row';
 import { Skeleton } from './Skeleton';
 import { joinLabel } from './joinLabel';
 
-interface FieldRowProps {
+interface DetailFieldRowProps {
   icon: IconName;
   label: string;
   /** Null while the value loads. */
@@ -16,7 +16,13 @@ interface FieldRowProps {
 }
 
 /** A labelled value on a detail screen. */
-export function FieldRow({ icon, label, value, role = 'button', onPress }: FieldRowProps) {
+export function DetailFieldRow({
+  icon,
+  label,
+  value,
+  role = 'button',
+  onPress,
+}: DetailFieldRowProps) {
   return (
     <Row
       accessible

@@ -6,7 +6,7 @@ import { MAP_CONTROLS_HEIGHT, MapControls } from './MapControls';
 import { overlayStyles } from './overlayStyles';
 
 import { useMapSize } from '~/hooks/map/useMapSize';
-import type { PlacePicker } from '~/hooks/map/usePlacePicker';
+import type { SearchCenterPicker } from '~/hooks/map/useSearchCenterPicker';
 import { convertRegionToCamera, zoomCamera } from '~/lib/map/camera';
 import type { MapType, MapViewProps } from '~/services/mapView';
 import { useTheme } from '~/theme/theme';
@@ -25,13 +25,13 @@ function Crosshair() {
   );
 }
 
-interface PlacePickerMapProps {
+interface SearchCenterPickerMapProps {
   MapView: ComponentType<MapViewProps>;
-  picker: PlacePicker;
+  picker: SearchCenterPicker;
 }
 
 /** A map that moves under a fixed crosshair. It gives up its height to the keyboard. */
-export function PlacePickerMap({ MapView, picker }: PlacePickerMapProps) {
+export function SearchCenterPickerMap({ MapView, picker }: SearchCenterPickerMapProps) {
   const { t } = useTranslation();
   const { isDark } = useTheme();
   const { size, onLayout } = useMapSize(useWindowDimensions());
@@ -40,8 +40,8 @@ export function PlacePickerMap({ MapView, picker }: PlacePickerMapProps) {
   return (
     <View className="flex-1 overflow-hidden" onLayout={onLayout}>
       <MapView
-        accessibilityLabel={t('placePicker.mapLabel')}
-        camera={picker.command}
+        accessibilityLabel={t('searchCenterPicker.mapLabel')}
+        camera={picker.targetCamera}
         bottomPadding={0}
         mapType={mapType}
         isDark={isDark}

@@ -13,7 +13,7 @@ import { ContentColumn } from '~/components/ui/ContentColumn';
 import { SectionCaption } from '~/components/ui/SectionCaption';
 import { SettingRow } from '~/components/ui/SettingRow';
 import { GBIF_WEBSITE_URL } from '~/gbif/pageUrls';
-import { useSavedAreas } from '~/hooks/useAppRuntime';
+import { useSavedAreaStore } from '~/hooks/useAppRuntime';
 import { useCacheControl } from '~/hooks/useCacheControl';
 import { useDeviceActions } from '~/hooks/useDeviceActions';
 import { useFormatters } from '~/hooks/useFormatters';
@@ -34,14 +34,14 @@ function TextSection({ title, paragraphs }: { title: string; paragraphs: string[
   );
 }
 
-export function AboutScreen() {
+export function AboutTabScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { locale, formatCount } = useFormatters();
   const { openUrl } = useDeviceActions();
   const { byteCount, clearCache } = useCacheControl();
-  const savedAreaCount = useSavedAreas(({ areas }) => areas.length);
+  const savedAreaCount = useSavedAreaStore(({ areas }) => areas.length);
   const scrollViewRef = useRef<ScrollView>(null);
   useScrollToTop(scrollViewRef);
 
