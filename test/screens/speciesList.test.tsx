@@ -121,7 +121,7 @@ describe('lazy loading', () => {
   test('the requests of rows that were scrolled away are aborted', async () => {
     const services = createServices(buildDistinctEntries(30));
     const { matches } = matchLookupsOf(1_001);
-    services.gbif.addFault({ type: 'hang' }, { matches: matchesUrl });
+    services.gbif.addFault({ type: 'hang' }, { matches });
     await renderTab('species', services);
 
     await scrollToRow('species-list', 20);
