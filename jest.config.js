@@ -42,6 +42,7 @@ const PLATFORM_TEST_DIRECTORIES = ['acceptance', 'e2e', 'screens', 'services'];
 module.exports = {
   // With an empty cache, the first test of a file also waits for Babel to transform lazy imports.
   testTimeout: 180_000,
+  testSequencer: '<rootDir>/test/support/sequencer.js',
   projects: [
     // Unit and reference tests have no platform branches, so one preset covers them.
     createPlatformProject('ios', [...PLATFORM_TEST_DIRECTORIES, 'unit', 'reference']),
