@@ -103,9 +103,7 @@ async function writeMarker({ icon, shapes, label }: MarkerDesign, pixelRatio: nu
 async function writeSprite() {
   const icons = DESIGNS.map(({ icon }) => icon).sort();
   const imagePaths = icons.map((icon) => path.join(OUTPUT_DIRECTORY, `${icon}@3x.png`));
-  await sharp(imagePaths, { join: { across: icons.length } })
-    .png({ palette: true })
-    .toFile(SPRITE_PATH);
+  await sharp(imagePaths, { join: { across: icons.length } }).toFile(SPRITE_PATH);
 }
 
 async function writeMarkers() {
