@@ -12,7 +12,7 @@ import type { ChecklistRow } from '~/lib/checklist';
 import { formatPhotoCredit, parseLicense } from '~/lib/license';
 import { getPhotoId, type Photo } from '~/lib/occurrence';
 import type { FacetCount } from '~/lib/ranking';
-import { findSavedValue } from '~/lib/savedArea';
+import { findSavedValue, hasSavedImage } from '~/lib/savedArea';
 import { compareScientificNames } from '~/lib/tieGroups';
 import type { AppRuntime } from '~/stores/appRuntime';
 
@@ -48,9 +48,11 @@ export async function collectChecklistRows(
     return savedKeys.has(key) ? undefined : lookUpValue(buildQuery, key);
   }
 
-  async function readSavedImage(photoId: string): Promise<string | null> {
-    const area = areas.find(({ imageByteCounts }) => photoId in imageByteCounts);
-    return area ? savedAreaFiles.readImageBase64(area.id, photoId).catch(() => null) : null;
+  async function readSavedImage(photo: Photo): Promise<string | null> {
+    const area = areas.find((candidate) => hasSavedImage(candidate, photo));
+    return area
+      ? savedAreaFiles.readImageBase64(area.id, getPhotoId(photo)).catch(() => null)
+      : null;
   }
 
   async function fetchImage(photo: Photo, speciesKey: string): Promise<string | null> {
@@ -66,8 +68,7 @@ export async function collectChecklistRows(
 
   async function loadPhoto(photo: Photo, speciesKey: string): Promise<ChecklistRow['photo']> {
     if (!parseLicense(photo.license)?.isCreativeCommons) return null;
-    const base64 =
-      (await readSavedImage(getPhotoId(photo))) ?? (await fetchImage(photo, speciesKey));
+    const base64 = (await readSavedImage(photo)) ?? (await fetchImage(photo, speciesKey));
     if (!base64) return null;
     return { dataUri: `data:image/jpeg;base64,${base64}`, credit: formatPhotoCredit(photo) };
   }

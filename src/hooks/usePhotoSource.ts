@@ -6,6 +6,7 @@ import { useAppRuntime, useIsOnline, useSavedAreaStore } from './useAppRuntime';
 
 import { buildImageUrl, type ImageSize } from '~/gbif/images';
 import { getPhotoId, type Photo } from '~/lib/occurrence';
+import { hasSavedImage } from '~/lib/savedArea';
 
 export interface PhotoLayout {
   /** In points. */
@@ -24,7 +25,7 @@ export function usePhotoSource(photo: Photo | null | undefined, layout: PhotoLay
   const isOnline = useIsOnline();
   const photoId = photo && getPhotoId(photo);
   const savedAreaId = useSavedAreaStore(
-    ({ areas }) => photoId && areas.find((area) => photoId in area.imageByteCounts)?.id,
+    ({ areas }) => photo && areas.find((area) => hasSavedImage(area, photo))?.id,
   );
   // A recycled cell, a reconnect and a refresh each start again with the first candidate.
   const attemptKey = `${photoId}-${isOnline}-${refreshCount}`;

@@ -45,9 +45,12 @@ export function listAreaPhotos({ profiles, galleryRecords }: SavedAreaContent): 
   return uniqBy(photos, getPhotoId);
 }
 
+export function hasSavedImage(area: SavedArea, photo: Photo): boolean {
+  return getPhotoId(photo) in area.imageByteCounts;
+}
+
 export function countMissingPhotos(area: SavedArea): number {
-  return listAreaPhotos(area).filter((photo) => !(getPhotoId(photo) in area.imageByteCounts))
-    .length;
+  return listAreaPhotos(area).filter((photo) => !hasSavedImage(area, photo)).length;
 }
 
 /** Returns the first value that `selectValue` finds in one of the areas. */

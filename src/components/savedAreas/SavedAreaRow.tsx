@@ -14,9 +14,8 @@ import { useSearchDescription } from '~/hooks/useSearchDescription';
 import { countUtf8Bytes } from '~/lib/byteCount';
 import { formatDate } from '~/lib/dates';
 import { formatByteCount } from '~/lib/numbers';
-import { getPhotoId } from '~/lib/occurrence';
 import { preventLineBreaks } from '~/lib/preventLineBreaks';
-import { countMissingPhotos, type SavedArea } from '~/lib/savedArea';
+import { countMissingPhotos, hasSavedImage, type SavedArea } from '~/lib/savedArea';
 
 export function SavedAreaRow({ area, onPress }: { area: SavedArea; onPress: () => void }) {
   const { t } = useTranslation();
@@ -28,7 +27,7 @@ export function SavedAreaRow({ area, onPress }: { area: SavedArea; onPress: () =
   );
   const coverProfile = area.ranking.species
     .map(({ key }) => area.profiles[key])
-    .find((profile) => profile?.photo && getPhotoId(profile.photo) in area.imageByteCounts);
+    .find((profile) => profile?.photo && hasSavedImage(area, profile.photo));
   const details = [
     t('species.count', { count: area.ranking.species.length }),
     formatByteCount(byteCount, locale),
